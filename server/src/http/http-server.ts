@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { Server } from 'node:net';
+
+// Longer than the 60 s after which common load balancers close an idle connection; otherwise they
+// can reuse a connection that this server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
+
+export interface ListenOptions {
+  /** Defaults to all interfaces. */
+  host?: string;
+  /** 0 selects an ephemeral port. */
+  port: number;
+}
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections and resolves once the requests in progress have finished. */
+  close: () => Promise<void>;
+}
+
+export async function startHttpServer(
+  listener: RequestListener,
+  options: ListenOptions,
+): Promise<HttpServer> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  return {
+    port: await listenOnPort(server, options),
+    async close() {
+      // server.close() ends only the connections that are idle at that moment.
+      server.prependListener('request', (_request, response) => {
+        response.setHeader('Connection', 'close');
+      });
+      const timer = setInterval(() => {
+        server.closeIdleConnections();
+      }, IDLE_CONNECTION_POLL_INTERVAL_MS);
+      await once(server.close(), 'close');
+      clearInterval(timer);
+    },
+  };
+}
+
+/** Returns the port that `server` is bound to. */
+export async function listenOnPort(server: Server, { host, port }: ListenOptions): Promise<number> {
+  await once(server.listen({ host, port }), 'listening');
+  const address = server.address();
+  if (address === null || typeof address === 'string') {
+    throw new Error('expected the server to listen on a TCP port');
+  }
+  return address.port;
+}

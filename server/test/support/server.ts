@@ -1,0 +1,80 @@
+import supertest from 'supertest';
+import { afterAll, beforeEach } from 'vitest';
+
+import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.js';
+import { startSmtpInbox, type SmtpInbox } from '../../dev/smtp-inbox.js';
+import { createApp } from '../../src/app.js';
+import {
+  createDependencies,
+  type Dependencies,
+  type ExternalDependencies,
+} from '../../src/dependencies.js';
+import { startHttpServer } from '../../src/http/http-server.js';
+import { createLogger } from '../../src/logger.js';
+import { createSmtpMailer } from '../../src/mailer.js';
+import { createTmdbClient } from '../../src/tmdb/client.js';
+import { createTestClock, TEST_START_TIME, type TestClock } from './clock.js';
+import { setUpTestDatabase } from './database.js';
+
+export const EPHEMERAL_LOOPBACK_ADDRESS = { host: '127.0.0.1', port: 0 };
+export const TEST_MAIL_FROM = 'Duskpick <sign-in@example.com>';
+
+/** A running server. It is also its own Dependencies, so it can be passed to a service or a job. */
+export interface TestServer extends Dependencies {
+  clock: TestClock;
+  url: string;
+  databaseUrl: string;
+  /** Sends requests without a token. */
+  api: supertest.Agent;
+  inbox: SmtpInbox;
+}
+
+/**
+ * Starts the app on its own database. Call it at the top level of a test file. Each test starts at
+ * TEST_START_TIME with no users; film data remains for the whole file. TMDB is down unless
+ * `overrides` has a `tmdbClient`.
+ */
+export async function setUpTestServer(
+  overrides: Partial<Omit<ExternalDependencies, 'pool' | 'clock'>> = {},
+): Promise<TestServer> {
+  const { pool, databaseUrl } = await setUpTestDatabase();
+  const clock = createTestClock();
+  const logger = createLogger(process.env.LOG_ERRORS ? 'error' : 'silent');
+  const inbox = await startSmtpInbox(logger);
+  const dependencies = createDependencies({
+    pool,
+    clock,
+    logger,
+    tmdbClient: await setUpUnavailableTmdbClient(),
+    mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: TEST_MAIL_FROM }),
+    receiptVerifier: fakeReceiptVerifier,
+    signInSecret: 'test-sign-in-secret',
+    trustedProxyCount: 0,
+    ...overrides,
+  });
+  const httpServer = await startHttpServer(createApp(dependencies), EPHEMERAL_LOOPBACK_ADDRESS);
+
+  beforeEach(async () => {
+    clock.setTime(TEST_START_TIME);
+    await pool.query(
+      'DELETE FROM sessions; DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
+    );
+  });
+  afterAll(() => Promise.all([httpServer.close(), inbox.close()]));
+
+  const url = `http://127.0.0.1:${httpServer.port}`;
+  return { ...dependencies, clock, url, databaseUrl, api: supertest.agent(url), inbox };
+}
+
+async function setUpUnavailableTmdbClient() {
+  const { port, close } = await startHttpServer(
+    (_request, response) => response.writeHead(503).end(),
+    EPHEMERAL_LOOPBACK_ADDRESS,
+  );
+  afterAll(close);
+  return createTmdbClient({
+    apiToken: 'test-token',
+    baseUrl: `http://127.0.0.1:${port}/3`,
+    retryDelayMs: 1,
+  });
+}
