@@ -1,0 +1,162 @@
+import { GENRE } from '../../tmdb/genres.js';
+import { createDiscoverParams } from '../discover-params.js';
+import { getKeywordIds } from '../keywords.js';
+import type { Theme } from '../theme.js';
+
+export const DRAMA_THEMES = {
+  itReallyHappened: {
+    id: 'it-really-happened',
+    title: 'It really happened',
+    blurb: 'True stories that no writer would dare invent.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [GENRE.animation, GENRE.fantasy, GENRE.horror],
+      keywordIds: getKeywordIds('based on true story'),
+      minVoteCount: 500,
+      minVoteAverage: 7,
+    }),
+  },
+  growingPains: {
+    id: 'growing-pains',
+    title: 'Growing pains',
+    blurb: 'First loves, last summers, no instructions.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [GENRE.action, GENRE.horror, GENRE.thriller],
+      keywordIds: getKeywordIds('coming of age'),
+      minVoteAverage: 6.8,
+    }),
+  },
+  corsetsAndCandles: {
+    id: 'corsets-and-candles',
+    title: 'Corsets and candles',
+    blurb: 'Good manners, bad matches and a great many stairs.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [
+        GENRE.action,
+        GENRE.adventure,
+        GENRE.animation,
+        GENRE.crime,
+        GENRE.horror,
+        GENRE.scienceFiction,
+        GENRE.war,
+        GENRE.western,
+      ],
+      keywordIds: getKeywordIds(
+        '19th century',
+        '18th century',
+        'victorian england',
+        'costume drama',
+        '17th century',
+        '16th century',
+      ),
+      minVoteAverage: 6.5,
+    }),
+  },
+  theUnderdogs: {
+    id: 'the-underdogs',
+    title: 'The underdogs',
+    blurb: 'Nobody gave them a chance. Cue the training montage.',
+    discoverParams: createDiscoverParams({
+      excludedGenreIds: [
+        GENRE.animation,
+        GENRE.crime,
+        GENRE.horror,
+        GENRE.scienceFiction,
+        GENRE.thriller,
+      ],
+      keywordIds: getKeywordIds(
+        'sports',
+        'boxing',
+        'baseball',
+        'basketball',
+        'american football',
+        'olympic games',
+      ),
+      minVoteAverage: 6.6,
+    }),
+  },
+  haveAGoodCry: {
+    id: 'have-a-good-cry',
+    title: 'Have a good cry',
+    blurb: 'Bring tissues. You’ll feel better afterward.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [
+        GENRE.action,
+        GENRE.crime,
+        GENRE.horror,
+        GENRE.mystery,
+        GENRE.thriller,
+        GENRE.war,
+      ],
+      keywordIds: getKeywordIds(
+        'grief',
+        'terminal illness',
+        'loss of loved one',
+        'cancer',
+        'tearjerker',
+        'mourning',
+        'dying and death',
+      ),
+      minVoteAverage: 7,
+    }),
+  },
+  itRunsInTheFamily: {
+    id: 'it-runs-in-the-family',
+    title: 'It runs in the family',
+    blurb: 'You can’t choose them. You can’t leave early, either.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [
+        GENRE.action,
+        GENRE.animation,
+        GENRE.crime,
+        GENRE.fantasy,
+        GENRE.horror,
+        GENRE.scienceFiction,
+        GENRE.thriller,
+        GENRE.war,
+      ],
+      keywordIds: getKeywordIds(
+        'dysfunctional family',
+        'family relationships',
+        'family secrets',
+        'family conflict',
+        'family drama',
+        'family reunion',
+        'sibling relationship',
+      ),
+      minVoteAverage: 6.8,
+    }),
+  },
+  theCreativeLife: {
+    id: 'the-creative-life',
+    title: 'The creative life',
+    blurb: 'Blank pages, wet paint and the price of being good.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [
+        GENRE.action,
+        GENRE.animation,
+        GENRE.crime,
+        GENRE.horror,
+        GENRE.thriller,
+        GENRE.war,
+      ],
+      keywordIds: getKeywordIds(
+        'artist',
+        'painter',
+        'novelist',
+        'poet',
+        'filmmaking',
+        'film director',
+        'movie business',
+        'composer',
+        'writer',
+      ),
+      minVoteAverage: 6.7,
+    }),
+  },
+} satisfies Record<string, Theme>;

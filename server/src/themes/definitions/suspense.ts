@@ -1,0 +1,128 @@
+import { GENRE } from '../../tmdb/genres.js';
+import { createDiscoverParams } from '../discover-params.js';
+import { getKeywordIds } from '../keywords.js';
+import type { Theme } from '../theme.js';
+
+export const SUSPENSE_THEMES = {
+  lightsOff: {
+    id: 'lights-off',
+    title: 'Lights off',
+    blurb: 'The house is old. That doesn’t explain the footsteps.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.horror],
+      excludedGenreIds: [GENRE.action, GENRE.animation, GENRE.comedy, GENRE.family],
+      keywordIds: getKeywordIds(
+        'ghost',
+        'haunted house',
+        'haunting',
+        'supernatural horror',
+        'possession',
+        'exorcism',
+        'supernatural',
+      ),
+      minVoteAverage: 6.3,
+    }),
+  },
+  trustNoOne: {
+    id: 'trust-no-one',
+    title: 'Trust no one',
+    blurb: 'False names, dead drops and a mole near the top.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.thriller],
+      excludedGenreIds: [GENRE.animation, GENRE.family, GENRE.scienceFiction],
+      keywordIds: getKeywordIds(
+        'spy',
+        'espionage',
+        'secret agent',
+        'mi6',
+        'central intelligence agency (cia)',
+        'cold war',
+        'kgb',
+        'spy thriller',
+      ),
+      minVoteAverage: 6.3,
+    }),
+  },
+  mindGames: {
+    id: 'mind-games',
+    title: 'Mind games',
+    blurb: 'Believe half of what you see.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.thriller],
+      excludedGenreIds: [GENRE.action, GENRE.animation, GENRE.family],
+      keywordIds: getKeywordIds(
+        'psychological thriller',
+        'paranoia',
+        'amnesia',
+        'memory loss',
+        'hallucination',
+        'mind game',
+        'manipulation',
+        'obsession',
+      ),
+      minVoteAverage: 6.6,
+    }),
+  },
+  creatureFeature: {
+    id: 'creature-feature',
+    title: 'Creature feature',
+    blurb: 'It’s big, it’s hungry and it’s right behind you.',
+    discoverParams: createDiscoverParams({
+      excludedGenreIds: [GENRE.animation, GENRE.family, GENRE.fantasy, GENRE.romance],
+      keywordIds: getKeywordIds(
+        'monster',
+        'creature',
+        'giant monster',
+        'kaiju',
+        'dinosaur',
+        'shark attack',
+        'animal attack',
+        'animal horror',
+        'creature feature',
+      ),
+      excludedKeywordIds: getKeywordIds('superhero'),
+      minVoteAverage: 6.1,
+    }),
+  },
+  followTheMoney: {
+    id: 'follow-the-money',
+    title: 'Follow the money',
+    blurb: 'Somebody knows. Somebody is about to print it.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.drama],
+      excludedGenreIds: [
+        GENRE.action,
+        GENRE.animation,
+        GENRE.fantasy,
+        GENRE.horror,
+        GENRE.romance,
+        GENRE.scienceFiction,
+      ],
+      keywordIds: getKeywordIds(
+        'journalism',
+        'investigative journalism',
+        'whistleblower',
+        'cover-up',
+        'political thriller',
+        'conspiracy',
+        'wall street',
+        'political corruption',
+        'corruption',
+        'newspaper',
+        'scandal',
+      ),
+      minVoteAverage: 6.6,
+    }),
+  },
+  undeadAndLovingIt: {
+    id: 'undead-and-loving-it',
+    title: 'Undead and loving it',
+    blurb: 'Vampires, zombies and other night owls.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.horror],
+      excludedGenreIds: [GENRE.animation, GENRE.family],
+      keywordIds: getKeywordIds('vampire', 'zombie', 'zombie apocalypse', 'dracula', 'undead'),
+      minVoteAverage: 6.3,
+    }),
+  },
+} satisfies Record<string, Theme>;
