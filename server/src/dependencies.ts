@@ -1,6 +1,7 @@
 import type { Clock } from './clock.js';
 import type { Pool } from './db/pool.js';
 import type { ReceiptVerifier } from './entitlements/receipt-verifier.js';
+import { createProviderRefresher, type ProviderRefresher } from './films/provider-refresher.js';
 import type { Logger } from './logger.js';
 import type { Mailer } from './mailer.js';
 import type { TmdbClient } from './tmdb/client.js';
@@ -20,10 +21,13 @@ export interface ExternalDependencies {
 }
 
 /** Adds the state that each server instance keeps in memory. */
-export interface Dependencies extends ExternalDependencies {}
+export interface Dependencies extends ExternalDependencies {
+  providerRefresher: ProviderRefresher;
+}
 
 export function createDependencies(external: ExternalDependencies): Dependencies {
   return {
     ...external,
+    providerRefresher: createProviderRefresher(external),
   };
 }

@@ -1,0 +1,82 @@
+import { executeStatement, queryRow, queryRows, type Database } from '../db/query.js';
+import { MIN_VOTE_COUNT } from '../films/constants.js';
+import type { Theme } from '../themes/theme.js';
+import type { Preferences } from './preferences.js';
+import type { Candidate } from './select-films.js';
+
+// $1 is the user's country and $2 the user's provider ids.
+const SELECT_OFFERABLE_FILMS = `
+  SELECT tmdb_id AS "filmId", genre_ids AS "genreIds", runtime, certification,
+         cardinality($2::integer[]) > 0 AND EXISTS (
+           SELECT FROM provider_lists
+           WHERE film_id = tmdb_id AND country = $1 AND stream_provider_ids && $2
+         ) AS "isOnUserServices"
+  FROM films
+  WHERE is_offerable AND poster_path IS NOT NULL AND vote_count >= ${MIN_VOTE_COUNT}`;
+
+export function findThemeCandidates(
+  db: Database,
+  theme: Theme,
+  { country, subscribedProviderIds }: Preferences,
+): Promise<Candidate[]> {
+  return queryRows<Candidate>(
+    db,
+    `${SELECT_OFFERABLE_FILMS}
+       AND tmdb_id = ANY(ARRAY(SELECT film_id FROM theme_candidates WHERE theme_id = $3))`,
+    [country, subscribedProviderIds, theme.id],
+  );
+}
+
+/**
+ * Returns the stored films that have the theme's genres but are not its candidates. Those that also
+ * have its era and language come first, then those with the most votes.
+ */
+export function findFallbackFilms(
+  db: Database,
+  { id: themeId, discoverParams }: Theme,
+  { country, subscribedProviderIds }: Preferences,
+): Promise<Candidate[]> {
+  return queryRows<Candidate>(
+    db,
+    `${SELECT_OFFERABLE_FILMS}
+       AND tmdb_id NOT IN (SELECT film_id FROM theme_candidates WHERE theme_id = $3)
+       AND genre_ids @> $4 AND NOT genre_ids && $5
+     ORDER BY (int4range($6, $7, '[]') @> year) IS TRUE DESC,
+              (original_language = $8) IS TRUE DESC,
+              vote_count DESC, tmdb_id`,
+    [
+      country,
+      subscribedProviderIds,
+      themeId,
+      discoverParams.genreIds ?? [],
+      discoverParams.excludedGenreIds ?? [],
+      discoverParams.fromYear,
+      discoverParams.toYear,
+      discoverParams.originalLanguage,
+    ],
+  );
+}
+
+/** Replaces the theme's candidates atomically. Ids without a `films` row are skipped. */
+export async function replaceThemeCandidates(
+  db: Database,
+  themeId: string,
+  filmIds: number[],
+): Promise<void> {
+  await executeStatement(
+    db,
+    `WITH removed AS (DELETE FROM theme_candidates WHERE theme_id = $1 AND film_id <> ALL($2))
+     INSERT INTO theme_candidates (theme_id, film_id)
+     SELECT $1, tmdb_id FROM films WHERE tmdb_id = ANY($2)
+     ON CONFLICT DO NOTHING`,
+    [themeId, filmIds],
+  );
+}
+
+export async function hasThemeCandidates(db: Database): Promise<boolean> {
+  const { exists } = await queryRow<{ exists: boolean }>(
+    db,
+    'SELECT EXISTS (SELECT FROM theme_candidates)',
+  );
+  return exists;
+}

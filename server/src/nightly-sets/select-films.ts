@@ -1,0 +1,79 @@
+import { partition, sortBy } from 'lodash-es';
+import seedrandom from 'seedrandom';
+
+import { MAX_ALTERNATE_COUNT, SET_FILM_COUNT } from './constants.js';
+
+const WINNER_GENRE_WEIGHT = 1.5;
+
+export interface Candidate {
+  filmId: number;
+  genreIds: number[];
+  runtime: number | null;
+  certification: string | null;
+  /** Whether one of the user's services streams the film in the user's country. */
+  isOnUserServices: boolean;
+}
+
+export interface SelectionOptions {
+  seed: string;
+  /** Saved and seen films, which are never offered. */
+  excludedFilmIds: number[];
+  /** The films of the user's other sets within the repeat window, oldest first. */
+  recentFilmIds: number[];
+  winnerGenreIds: number[];
+}
+
+export interface FilmSelection {
+  /** Fewer than four if the candidates do not suffice. */
+  filmIds: number[];
+  alternateFilmIds: number[];
+}
+
+/** Whether exclusions leave too few of a theme's `candidates` for a set without repeats. */
+export function needsFallbackFilms(candidates: Candidate[], options: SelectionOptions): boolean {
+  const unavailableIds = new Set([...options.excludedFilmIds, ...options.recentFilmIds]);
+  return candidates.filter(({ filmId }) => !unavailableIds.has(filmId)).length < SET_FILM_COUNT;
+}
+
+/**
+ * Takes the theme's shuffled `candidates`, then `fallbackFilms` in their given order, each with the
+ * films on the user's services first. Recently shown films only complete the four, starting with
+ * those shown longest ago.
+ */
+export function selectNightlyFilms(
+  candidates: Candidate[],
+  fallbackFilms: Candidate[],
+  options: SelectionOptions,
+): FilmSelection {
+  const excludedIds = new Set(options.excludedFilmIds);
+  const lastShownIndexes = new Map(options.recentFilmIds.map((filmId, index) => [filmId, index]));
+
+  const rankedIds = [shuffleByWeight(candidates, options), fallbackFilms]
+    .flatMap(films => partition(films, film => film.isOnUserServices).flat())
+    .map(film => film.filmId)
+    .filter(filmId => !excludedIds.has(filmId));
+  const [recentIds, freshIds] = partition(rankedIds, filmId => lastShownIndexes.has(filmId));
+  const repeatIds = sortBy(recentIds, filmId => lastShownIndexes.get(filmId));
+
+  return {
+    filmIds: [...freshIds, ...repeatIds].slice(0, SET_FILM_COUNT),
+    alternateFilmIds: freshIds.slice(SET_FILM_COUNT, SET_FILM_COUNT + MAX_ALTERNATE_COUNT),
+  };
+}
+
+/** A weighted sample without replacement (Efraimidis and Spirakis), reproducible from `seed`. */
+function shuffleByWeight(
+  candidates: Candidate[],
+  { seed, winnerGenreIds }: SelectionOptions,
+): Candidate[] {
+  const getRandomNumber = seedrandom.alea(seed);
+  return candidates
+    .toSorted((left, right) => left.filmId - right.filmId)
+    .map(candidate => {
+      const hasWinnerGenre = candidate.genreIds.some(genreId => winnerGenreIds.includes(genreId));
+      const weight = hasWinnerGenre ? WINNER_GENRE_WEIGHT : 1;
+      return { candidate, sortKey: getRandomNumber() ** (1 / weight) };
+    })
+    .sort((left, right) => right.sortKey - left.sortKey)
+    .map(({ candidate }) => candidate);
+}

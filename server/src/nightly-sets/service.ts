@@ -1,0 +1,74 @@
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../http/errors.js';
+import type { User } from '../users/schemas.js';
+import { listCurrentDateKeys } from './date-key.js';
+import { findHistoryRows } from './history-queries.js';
+import { buildPreferencesKey, matchesFilters } from './preferences.js';
+import type { StoredSet } from './queries.js';
+import { buildSetResponse } from './response.js';
+import type { HistoryPage, NightlySet } from './schemas.js';
+import { selectThemeAndFilms } from './selection-service.js';
+import { getStoredTheme } from './theme-rotation.js';
+import { updateSet } from './update-set.js';
+
+const HISTORY_PAGE_SIZE = 30;
+
+/** Also rebuilds a current set that has no picks and no longer fits the user's preferences. */
+export async function getOrCreateNightlySet(
+  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  user: User,
+  dateKey: string,
+): Promise<NightlySet> {
+  const now = clock.now();
+  const set = await updateSet(pool, { userId: user.id, dateKey }, now, async storedSet => {
+    if (storedSet && !needsRebuild(storedSet, user, now)) {
+      return storedSet.content;
+    }
+    validateCurrentDateKey(dateKey, now);
+    return {
+      ...(await selectThemeAndFilms(pool, user, dateKey)),
+      preferencesKey: buildPreferencesKey(user),
+      picks: [],
+      // A rebuild during a replay grants no second replay and keeps the best game.
+      replayCount: storedSet?.content.replayCount ?? 0,
+      spotlightRounds: storedSet?.content.spotlightRounds ?? [],
+      updatedAt: null,
+    };
+  });
+  return buildSetResponse(set);
+}
+
+function needsRebuild({ dateKey, content, films }: StoredSet, user: User, now: Date): boolean {
+  // The key alone does not suffice: a device can upload films that predate the filters.
+  const fitsPreferences =
+    content.preferencesKey === buildPreferencesKey(user) &&
+    films.every(film => matchesFilters(film, user));
+  return (
+    !fitsPreferences && content.picks.length === 0 && listCurrentDateKeys(now).includes(dateKey)
+  );
+}
+
+function validateCurrentDateKey(dateKey: string, now: Date): void {
+  const currentDateKeys = listCurrentDateKeys(now);
+  if (!currentDateKeys.includes(dateKey)) {
+    throw new ApiError(
+      'date_key_out_of_range',
+      `dateKey ${dateKey} is not one of ${currentDateKeys.join(', ')}`,
+    );
+  }
+}
+
+export async function listNightlySets(
+  { pool }: Dependencies,
+  userId: string,
+  cursor: string | undefined,
+): Promise<HistoryPage> {
+  // The extra row tells whether there is a next page.
+  const rows = await findHistoryRows(pool, userId, cursor, HISTORY_PAGE_SIZE + 1);
+  const entries = rows
+    .slice(0, HISTORY_PAGE_SIZE)
+    .map(({ themeId, ...entry }) => ({ ...entry, themeTitle: getStoredTheme(themeId).title }));
+  const lastEntry = entries.at(-1);
+  const hasNextPage = lastEntry !== undefined && rows.length > HISTORY_PAGE_SIZE;
+  return { entries, nextCursor: hasNextPage ? lastEntry.dateKey : null };
+}
