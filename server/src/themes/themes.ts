@@ -57,6 +57,4 @@ export const THEMES: readonly Theme[] = [
   WORLD_AND_ERA_THEMES.madeInKorea,
   FAMILY_THEMES.saturdayMorning,
   WORLD_AND_ERA_THEMES.newYorkStories,
-  SUSPENSE_THEMES.followTheMoney,
-  SUSPENSE_THEMES.undeadAndLovingIt,
 ];
