@@ -3,20 +3,15 @@ import { fileURLToPath } from 'node:url';
 import { noop } from 'lodash-es';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { z } from 'zod';
 
-import { databaseUrlSchema, parseEnvironment } from '../src/config.js';
 import { connectToDatabase } from '../src/db/connect.js';
+import { loadDevEnvironment } from './environment.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-const environmentSchema = z.object({
-  DATABASE_URL: databaseUrlSchema.default('postgres://postgres:postgres@localhost:5432/'),
-});
-
 /** Returns the URL of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(parseEnvironment(environmentSchema, process.env).DATABASE_URL);
+  const url = new URL(loadDevEnvironment().DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
 }

@@ -1,13 +1,14 @@
 -- Up Migration
 
--- A user without a subscription has no row. Entitlement.isPro is derived from expires_at.
+-- One row per store subscription. A user's Entitlement is derived from the row that expires last.
 CREATE TABLE entitlements (
-  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  subscription_id text NOT NULL UNIQUE,
+  subscription_id text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   plan text NOT NULL CHECK (plan IN ('monthly', 'annual')),
   expires_at timestamptz NOT NULL,
   in_trial boolean NOT NULL
 );
+CREATE INDEX entitlements_user_id_idx ON entitlements (user_id);
 
 -- Down Migration
 

@@ -4,3 +4,8 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
+
+/** Caps a device's timestamp at `now`. Otherwise a clock that is ahead wins over later edits. */
+export function clampTimestamp(timestamp: string, now: Date): string {
+  return new Date(Math.min(Date.parse(timestamp), now.getTime())).toISOString();
+}

@@ -1,3 +1,4 @@
+import { pick } from 'lodash-es';
 import { createTransport } from 'nodemailer';
 
 // nodemailer's defaults are minutes; the app stops waiting for a response after 10 s.
@@ -26,7 +27,15 @@ export function createSmtpMailer({ smtpUrl, from }: { smtpUrl: string; from: str
   return {
     async sendMail({ to, ...content }) {
       // nodemailer parses a string recipient as an address list; an object is one address.
-      await transport.sendMail({ ...content, from, to: { name: '', address: to } });
+      await transport
+        .sendMail({ ...content, from, to: { name: '', address: to } })
+        .catch(rethrowWithoutAddress);
     },
   };
+}
+
+/** An SMTP rejection quotes the recipient, who must not appear in the logs. */
+function rethrowWithoutAddress(error: unknown): never {
+  const details = pick(error, ['code', 'command', 'responseCode', 'syscall']);
+  throw new Error(`SMTP delivery failed: ${JSON.stringify(details)}`);
 }

@@ -20,6 +20,15 @@ export async function connectToDatabase(databaseUrl: string): Promise<pg.Client>
   }
 }
 
+export async function assertDatabaseMigrated(databaseUrl: string): Promise<void> {
+  const client = await connectToDatabase(databaseUrl);
+  const { rowCount } = await client.query("SELECT WHERE to_regclass('pgmigrations') IS NOT NULL");
+  await client.end();
+  if (rowCount === 0) {
+    throw new StartupError('The database at DATABASE_URL has no schema. Run `npm run migrate`.');
+  }
+}
+
 function describeError(error: unknown): string {
   // A host name with several IP addresses fails with an AggregateError, whose message is empty.
   if (error instanceof AggregateError) {

@@ -74,13 +74,13 @@ export function defineRoute<Schemas extends RequestSchemas, Result = void>({
 export function definePublicRoute<Schemas extends RequestSchemas, Result = void>({
   handle,
   ...contract
-}: RouteDefinition<Schemas, Result, { ipAddress?: string; token?: string }>): Route {
+}: RouteDefinition<Schemas, Result, { ipAddress: string; token?: string }>): Route {
   const requestSchema = z.object(contract.request);
   return {
     ...contract,
     isPublic: true,
     async handleRequest(request, _response, dependencies) {
-      const context = { ipAddress: request.ip, token: getBearerToken(request) };
+      const context = { ipAddress: request.ip ?? 'unknown', token: getBearerToken(request) };
       return handle({ ...parseRequest(requestSchema, request), ...context }, dependencies);
     },
   };

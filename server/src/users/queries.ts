@@ -22,11 +22,11 @@ export function insertGuest(db: Database, country: string, createdAt: Date): Pro
   );
 }
 
-/** Locks the user's row until the transaction ends, which serializes that user's writes. */
+/** Holds until the transaction ends. NO KEY lets other transactions insert rows for the user. */
 export function lockUser(client: PoolClient, userId: string): Promise<User | undefined> {
   return queryOptionalRow<User>(
     client,
-    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR UPDATE`,
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
     [userId],
   );
 }
@@ -34,7 +34,7 @@ export function lockUser(client: PoolClient, userId: string): Promise<User | und
 export function lockUserByEmail(client: PoolClient, email: string): Promise<User | undefined> {
   return queryOptionalRow<User>(
     client,
-    `SELECT ${USER_COLUMNS} FROM users WHERE email = $1 FOR UPDATE`,
+    `SELECT ${USER_COLUMNS} FROM users WHERE email = $1 FOR NO KEY UPDATE`,
     [email],
   );
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 
 import { issueSession } from '../../src/auth/session-service.js';
+import { upsertSubscription } from '../../src/entitlements/queries.js';
 import { insertGuest, updateEmail, updatePreferences } from '../../src/users/queries.js';
 import type { User, UserUpdate } from '../../src/users/schemas.js';
 import type { TestServer } from './server.js';
@@ -37,4 +38,16 @@ export async function createTestUser(
   const email = `${randomUUID()}@example.com`;
   await updateEmail(server.pool, guest.id, email);
   return { ...guest, email };
+}
+
+/** Creates an account whose subscription expires a year after TEST_START_TIME. */
+export async function createTestProUser(server: TestServer): Promise<TestUser & { email: string }> {
+  const user = await createTestUser(server);
+  await upsertSubscription(server.pool, user.id, {
+    subscriptionId: randomUUID(),
+    plan: 'annual',
+    expiresAt: '2028-01-08T23:00:00.000Z',
+    inTrial: false,
+  });
+  return user;
 }

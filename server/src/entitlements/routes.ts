@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../http/route.js';
+import { entitlementSchema } from './schemas.js';
+import { getEntitlement, redeemReceipt } from './service.js';
+
+export const entitlementRoutes = [
+  defineRoute({
+    operationId: 'getEntitlement',
+    summary: "Get the user's entitlement",
+    method: 'get',
+    path: '/v1/entitlement',
+    request: {},
+    response: entitlementSchema,
+    handle: ({ user }, dependencies) => getEntitlement(dependencies, user.id),
+  }),
+  defineRoute({
+    operationId: 'updateEntitlement',
+    summary: 'Verify a store receipt and assign its subscription to this account',
+    method: 'put',
+    path: '/v1/entitlement',
+    request: { body: z.object({ receipt: z.string().min(1) }) },
+    response: entitlementSchema,
+    errorCodes: ['invalid_receipt', 'account_required'],
+    handle: ({ user, body }, dependencies) => redeemReceipt(dependencies, user, body.receipt),
+  }),
+];
