@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+
 import { getDefaultPosterDesign } from '../posters/poster-design.js';
 import { UNKNOWN_KEYWORD_ID, type Catalog, type CatalogFilm } from './catalog.js';
 

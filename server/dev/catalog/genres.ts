@@ -1,4 +1,5 @@
 import { findKey, startCase } from 'lodash-es';
+
 import { GENRE } from '../../src/tmdb/genres.js';
 
 /** TMDB's English name of a genre, such as "Science Fiction". */

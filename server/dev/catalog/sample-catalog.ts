@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+
 import { KEYWORD_IDS } from '../../src/themes/keywords.js';
 import { getPosterDesign } from '../posters/poster-design.js';
 import { UNKNOWN_KEYWORD_ID, type Catalog, type CatalogFilm } from './catalog.js';

@@ -1,5 +1,6 @@
 import { mapValues, pickBy, sortBy } from 'lodash-es';
 import seedrandom from 'seedrandom';
+
 import type { Offer, OffersByCountry } from './catalog.js';
 import {
   PROVIDERS,

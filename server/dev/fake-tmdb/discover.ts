@@ -1,5 +1,6 @@
 import { memoize, orderBy } from 'lodash-es';
 import { z } from 'zod';
+
 import type { CatalogFilm } from '../catalog/catalog.js';
 
 /** Ids separated by commas (AND) or by pipes (OR). */

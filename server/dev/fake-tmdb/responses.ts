@@ -1,4 +1,5 @@
 import { pick } from 'lodash-es';
+
 import type { CatalogFilm, OffersByCountry } from '../catalog/catalog.js';
 import { getGenreName } from '../catalog/genres.js';
 

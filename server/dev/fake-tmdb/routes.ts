@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
+
 import type { Catalog } from '../catalog/catalog.js';
 import { createFilmFinder, discoverQuerySchema } from './discover.js';
 import { MAX_PAGE, sendError } from './errors.js';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
+
 import type { Catalog } from '../catalog/catalog.js';
 import { sendError } from './errors.js';
 import { createTmdbRouter } from './routes.js';

@@ -3,6 +3,8 @@ export interface Palette {
   top: string;
   bottom: string;
   icon: string;
+  /** Replaces `icon` in the rings around it, where that color would dull the background. */
+  halo?: string;
 }
 
 export const PALETTES = {
@@ -14,7 +16,7 @@ export const PALETTES = {
   blush: { top: '#F9B4C4', bottom: '#8A2752', icon: '#611238' },
   brick: { top: '#B5523B', bottom: '#35110C', icon: '#FFE3C2' },
   charcoal: { top: '#45484D', bottom: '#08090A', icon: '#F2F2F2' },
-  cobalt: { top: '#2F62E0', bottom: '#0A1650', icon: '#FFD84D' },
+  cobalt: { top: '#2F62E0', bottom: '#0A1650', icon: '#FFD84D', halo: '#FFFFFF' },
   coral: { top: '#FF8A70', bottom: '#8C1F3F', icon: '#FFF4E6' },
   crimson: { top: '#D3222E', bottom: '#45060F', icon: '#FFF1DC' },
   denim: { top: '#5B82AE', bottom: '#15233C', icon: '#FFF3D9' },
@@ -38,8 +40,8 @@ export const PALETTES = {
   royal: { top: '#6437BD', bottom: '#170A3D', icon: '#FFD966' },
   sand: { top: '#E6B672', bottom: '#6B3514', icon: '#3A1B08' },
   silver: { top: '#D6D6D6', bottom: '#222222', icon: '#111111' },
-  sky: { top: '#9ADAF7', bottom: '#1A4F96', icon: '#E23D35' },
-  snow: { top: '#F0F2F7', bottom: '#3A5675', icon: '#B8121E' },
-  steel: { top: '#5F7482', bottom: '#111A21', icon: '#FFB347' },
+  sky: { top: '#9ADAF7', bottom: '#1A4F96', icon: '#E23D35', halo: '#FFFFFF' },
+  snow: { top: '#F0F2F7', bottom: '#3A5675', icon: '#B8121E', halo: '#FFFFFF' },
+  steel: { top: '#5F7482', bottom: '#111A21', icon: '#FFB347', halo: '#FFFFFF' },
   teal: { top: '#17777A', bottom: '#042124', icon: '#FFD9A0' },
 } satisfies Record<string, Palette>;

@@ -1,5 +1,6 @@
 import * as icons from '@mdi/js';
 import { camelCase } from 'lodash-es';
+
 import { GENRE } from '../../src/tmdb/genres.js';
 import { PALETTES, type Palette } from './palettes.js';
 

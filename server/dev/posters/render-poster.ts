@@ -1,4 +1,5 @@
 import { renderAsync } from '@resvg/resvg-js';
+
 import { createTextElement, FONT_OPTIONS } from './font.js';
 import type { PosterDesign } from './poster-design.js';
 import { layOutTitle } from './title-layout.js';
@@ -9,7 +10,7 @@ const CENTER_X = WIDTH / 2;
 const ICON_CENTER_Y = 275;
 const ICON_SCALE = 10.5;
 const HALO_RADII = [150, 215, 290];
-// The title ends above y = 620, because Tonight's cards crop the bottom of a poster.
+// The title ends near y = 620, because Tonight's cards crop the bottom of a poster.
 const TITLE_CENTER_Y = 560;
 const CAP_HEIGHT_EM = 0.7;
 
@@ -35,7 +36,7 @@ function createPosterSvg(title: string, { palette, iconPath }: PosterDesign): st
     </linearGradient>
     <rect width="${WIDTH}" height="${HEIGHT}" fill="url(#background)"/>
     <g transform="translate(${CENTER_X} ${ICON_CENTER_Y})" fill="${palette.icon}">
-      ${halos.join('')}
+      <g fill="${palette.halo ?? palette.icon}">${halos.join('')}</g>
       <path transform="scale(${ICON_SCALE}) translate(-12 -12)" d="${iconPath}"/>
     </g>
     <g fill="#FFFFFF">${createTitleElements(title).join('')}</g>

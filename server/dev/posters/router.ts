@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { memoize } from 'lodash-es';
+
 import type { Catalog, CatalogFilm } from '../catalog/catalog.js';
 import { renderPoster } from './render-poster.js';
 

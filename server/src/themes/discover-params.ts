@@ -1,10 +1,10 @@
+import { MIN_VOTE_COUNT } from '../films/constants.js';
 import { GENRE } from '../tmdb/genres.js';
 import { getKeywordIds } from './keywords.js';
 import type { DiscoverParams } from './theme.js';
 
-const MIN_VOTE_COUNT = 200;
-
-// TMDB files shorts, concerts and TV specials as films, and their fans rate them highly.
+// A rating limit does not remove shorts, concerts, TV specials or explicit films: their fans rate
+// them highly.
 const ALWAYS_EXCLUDED_GENRE_IDS = [GENRE.documentary, GENRE.tvMovie];
 const ALWAYS_EXCLUDED_KEYWORD_IDS = getKeywordIds('short film', 'softcore', 'stand-up comedy');
 

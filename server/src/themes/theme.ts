@@ -12,12 +12,7 @@ export const discoverParamsSchema = z.object({
   originalLanguage: z.string().optional().describe('ISO 639-1 code.'),
   minVoteCount: z.int(),
   minVoteAverage: z.number().optional(),
-  sortBy: z.enum([
-    'popularity.desc',
-    'primary_release_date.asc',
-    'vote_average.desc',
-    'vote_count.desc',
-  ]),
+  sortBy: z.enum(['popularity.desc', 'vote_average.desc', 'vote_count.desc']),
 });
 
 export const themeSchema = z

@@ -4,6 +4,42 @@ import { getKeywordIds } from '../keywords.js';
 import type { Theme } from '../theme.js';
 
 export const SUSPENSE_THEMES = {
+  creatureFeature: {
+    id: 'creature-feature',
+    title: 'Creature feature',
+    blurb: 'It’s big, it’s hungry and it’s right behind you.',
+    discoverParams: createDiscoverParams({
+      excludedGenreIds: [
+        GENRE.animation,
+        GENRE.family,
+        GENRE.history,
+        GENRE.romance,
+        GENRE.western,
+      ],
+      keywordIds: getKeywordIds(
+        'creature',
+        'giant monster',
+        'kaiju',
+        'dinosaur',
+        'shark attack',
+        'animal horror',
+        'creature feature',
+      ),
+      excludedKeywordIds: getKeywordIds(
+        'superhero',
+        'supernatural horror',
+        'space opera',
+        'flying saucer',
+        'clown',
+        'slasher',
+        'wizard',
+        'coming of age',
+        'based on young adult novel',
+      ),
+      minVoteCount: 400,
+      minVoteAverage: 6.1,
+    }),
+  },
   lightsOff: {
     id: 'lights-off',
     title: 'Lights off',
@@ -18,7 +54,6 @@ export const SUSPENSE_THEMES = {
         'supernatural horror',
         'possession',
         'exorcism',
-        'supernatural',
       ),
       minVoteAverage: 6.3,
     }),
@@ -30,17 +65,9 @@ export const SUSPENSE_THEMES = {
     discoverParams: createDiscoverParams({
       genreIds: [GENRE.thriller],
       excludedGenreIds: [GENRE.animation, GENRE.family, GENRE.scienceFiction],
-      keywordIds: getKeywordIds(
-        'spy',
-        'espionage',
-        'secret agent',
-        'mi6',
-        'central intelligence agency (cia)',
-        'cold war',
-        'kgb',
-        'spy thriller',
-      ),
-      minVoteAverage: 6.3,
+      keywordIds: getKeywordIds('spy', 'espionage', 'secret agent', 'mi6', 'kgb', 'spy thriller'),
+      excludedKeywordIds: getKeywordIds('voyeurism'),
+      minVoteAverage: 6.2,
     }),
   },
   mindGames: {
@@ -58,30 +85,8 @@ export const SUSPENSE_THEMES = {
         'hallucination',
         'mind game',
         'manipulation',
-        'obsession',
       ),
-      minVoteAverage: 6.6,
-    }),
-  },
-  creatureFeature: {
-    id: 'creature-feature',
-    title: 'Creature feature',
-    blurb: 'It’s big, it’s hungry and it’s right behind you.',
-    discoverParams: createDiscoverParams({
-      excludedGenreIds: [GENRE.animation, GENRE.family, GENRE.fantasy, GENRE.romance],
-      keywordIds: getKeywordIds(
-        'monster',
-        'creature',
-        'giant monster',
-        'kaiju',
-        'dinosaur',
-        'shark attack',
-        'animal attack',
-        'animal horror',
-        'creature feature',
-      ),
-      excludedKeywordIds: getKeywordIds('superhero'),
-      minVoteAverage: 6.1,
+      minVoteAverage: 6.4,
     }),
   },
 } satisfies Record<string, Theme>;

@@ -4,29 +4,6 @@ import { getKeywordIds } from '../keywords.js';
 import type { Theme } from '../theme.js';
 
 export const WORLD_AND_ERA_THEMES = {
-  frenchAffairs: {
-    id: 'french-affairs',
-    title: 'French affairs',
-    blurb: 'Love, wine and very long conversations.',
-    discoverParams: createDiscoverParams({
-      genreIds: [GENRE.romance],
-      excludedGenreIds: [GENRE.horror],
-      originalLanguage: 'fr',
-      minVoteAverage: 6.4,
-    }),
-  },
-  theGoldenAge: {
-    id: 'the-golden-age',
-    title: 'The golden age',
-    blurb: 'Sharp suits, sharper dialogue.',
-    discoverParams: createDiscoverParams({
-      excludedGenreIds: [GENRE.animation],
-      fromYear: 1934,
-      toYear: 1962,
-      originalLanguage: 'en',
-      minVoteAverage: 7.3,
-    }),
-  },
   totallyEighties: {
     id: 'totally-eighties',
     title: 'Totally eighties',
@@ -59,6 +36,8 @@ export const WORLD_AND_ERA_THEMES = {
         GENRE.action,
         GENRE.adventure,
         GENRE.animation,
+        GENRE.fantasy,
+        GENRE.history,
         GENRE.horror,
         GENRE.scienceFiction,
         GENRE.thriller,
@@ -69,7 +48,31 @@ export const WORLD_AND_ERA_THEMES = {
         'manhattan, new york city',
         'brooklyn, new york city',
       ),
+      excludedKeywordIds: getKeywordIds('road trip', '19th century', 'child abuse'),
       minVoteAverage: 6.9,
+    }),
+  },
+  frenchAffairs: {
+    id: 'french-affairs',
+    title: 'French affairs',
+    blurb: 'Love, wine and very long conversations.',
+    discoverParams: createDiscoverParams({
+      genreIds: [GENRE.romance],
+      excludedGenreIds: [GENRE.action, GENRE.animation, GENRE.horror, GENRE.war],
+      originalLanguage: 'fr',
+      minVoteAverage: 6.4,
+    }),
+  },
+  theGoldenAge: {
+    id: 'the-golden-age',
+    title: 'The golden age',
+    blurb: 'Sharp suits, sharper dialogue.',
+    discoverParams: createDiscoverParams({
+      excludedGenreIds: [GENRE.animation],
+      fromYear: 1934,
+      toYear: 1962,
+      originalLanguage: 'en',
+      minVoteAverage: 7.3,
     }),
   },
 } satisfies Record<string, Theme>;
