@@ -4,6 +4,7 @@ import type { ReceiptVerifier } from './entitlements/receipt-verifier.js';
 import { createProviderRefresher, type ProviderRefresher } from './films/provider-refresher.js';
 import type { Logger } from './logger.js';
 import type { Mailer } from './mailer.js';
+import { createLiveMoodIndex, type LiveMoodIndex } from './mood-search/live-index.js';
 import type { TmdbClient } from './tmdb/client.js';
 
 /** What an entry point or a test supplies. */
@@ -23,11 +24,13 @@ export interface ExternalDependencies {
 /** Adds the state that each server instance keeps in memory. */
 export interface Dependencies extends ExternalDependencies {
   providerRefresher: ProviderRefresher;
+  moodIndex: LiveMoodIndex;
 }
 
 export function createDependencies(external: ExternalDependencies): Dependencies {
   return {
     ...external,
     providerRefresher: createProviderRefresher(external),
+    moodIndex: createLiveMoodIndex(external),
   };
 }

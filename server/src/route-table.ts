@@ -3,6 +3,7 @@ import { entitlementRoutes } from './entitlements/routes.js';
 import { filmRoutes } from './films/routes.js';
 import { healthRoutes } from './health/routes.js';
 import type { Route } from './http/route.js';
+import { moodSearchRoutes } from './mood-search/routes.js';
 import { nightlySetRoutes } from './nightly-sets/routes.js';
 import { savedFilmRoutes } from './saved-films/routes.js';
 import { seenFilmRoutes } from './seen-films/routes.js';
@@ -16,5 +17,6 @@ export const routes: readonly Route[] = [
   ...filmRoutes,
   ...savedFilmRoutes,
   ...seenFilmRoutes,
+  ...moodSearchRoutes,
   ...entitlementRoutes,
 ];

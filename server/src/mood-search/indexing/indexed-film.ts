@@ -1,0 +1,69 @@
+import { memoize, uniq } from 'lodash-es';
+
+import { GENRE } from '../../tmdb/genres.js';
+import type { FilmDetails } from '../../tmdb/types.js';
+import type { GenreName } from '../lexicon/concept.js';
+import { isIgnoredWord, splitWords, stemWord } from '../text/words.js';
+
+export type SearchableFilm = Omit<FilmDetails, 'posterPath' | 'trailerUrl' | 'isOfferable'>;
+
+/** A film with its text in the form of phrase keys. */
+export interface IndexedFilm extends Omit<
+  SearchableFilm,
+  'genreIds' | 'keywords' | 'overview' | 'tagline'
+> {
+  /** The film's position in `MoodIndex.films` and in every FilmScores array. */
+  position: number;
+  genres: GenreName[];
+  keywordKeys: string[];
+  titleKey: string;
+  overviewKey: string;
+  taglineKey: string;
+}
+
+// Object.keys types its result as string[].
+const GENRE_NAMES = Object.keys(GENRE) as GenreName[];
+
+/** TMDB keywords that describe the release and not the film. */
+const RELEASE_KEYWORD_PATTERN = /creditsstinger$|^(woman director|sequel|remake|3d animation)$/;
+
+/** The qualifier of "paris, france" or "holocaust (shoah)". */
+const KEYWORD_QUALIFIER_PATTERN = /, | \(/;
+
+/** Returns a converter that caches stems, which is most of its work, for one index build. */
+export function createFilmConverter(): (film: SearchableFilm, position: number) => IndexedFilm {
+  const stemCached = memoize(stemWord);
+  const getKey = (text: string) =>
+    splitWords(text)
+      .filter(word => !isIgnoredWord(word))
+      .map(word => stemCached(word))
+      .join(' ');
+  const getKeywordKeys = memoize((keyword: string) =>
+    RELEASE_KEYWORD_PATTERN.test(keyword)
+      ? []
+      : keyword.split(KEYWORD_QUALIFIER_PATTERN).map(getKey),
+  );
+
+  return (film, position) => ({
+    position,
+    tmdbId: film.tmdbId,
+    title: film.title,
+    originalTitle: film.originalTitle,
+    year: film.year,
+    runtime: film.runtime,
+    voteAverage: film.voteAverage,
+    voteCount: film.voteCount,
+    originalLanguage: film.originalLanguage,
+    certification: film.certification,
+    genres: film.genreIds.flatMap(id => GENRE_NAMES.filter(name => GENRE[name] === id)),
+    keywordKeys: uniq(film.keywords.flatMap(keyword => getKeywordKeys(keyword))),
+    titleKey: getKey(film.title),
+    overviewKey: getKey(film.overview),
+    taglineKey: getKey(film.tagline),
+  });
+}
+
+/** Whether the words of `phraseKey` are adjacent in `textKey`. */
+export function containsPhrase(textKey: string, phraseKey: string): boolean {
+  return ` ${textKey} `.includes(` ${phraseKey} `);
+}

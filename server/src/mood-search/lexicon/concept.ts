@@ -1,0 +1,28 @@
+import type { GENRE } from '../../tmdb/genres.js';
+import type { FilmFilter } from '../film-filter.js';
+
+export type GenreName = keyof typeof GENRE;
+
+/** One thing that a person can ask for: a feeling, tone, pace, occasion, subject or setting. */
+export interface Concept {
+  id: string;
+  /** What people type when they mean the whole concept. Inflections and articles are ignored. */
+  phrases: string[];
+  /** TMDB keywords, or words in an overview, which show that a film has the concept. */
+  keywords: string[];
+  /** Keywords that only make it more likely. */
+  relatedKeywords: string[];
+  /**
+   * From -1 (contradicts the concept) to 1. A genre weighted DEFINING_GENRE_WEIGHT or more is
+   * sufficient evidence by itself, and negating the concept excludes that genre.
+   */
+  genreWeights: Partial<Record<GenreName, number>>;
+  /** The concept to favor when this one is negated: "nothing sad" asks for `feel-good`. */
+  oppositeId?: string;
+  /** Facts that are sufficient evidence by themselves, such as the language of a French film. */
+  profile?: FilmFilter;
+  /** Hard limits that asking for the concept implies. */
+  limits?: FilmFilter;
+}
+
+export const DEFINING_GENRE_WEIGHT = 0.9;

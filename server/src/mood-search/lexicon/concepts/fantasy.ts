@@ -1,0 +1,77 @@
+import { list } from '../../text/list.js';
+import type { Concept } from '../concept.js';
+
+export const FANTASY: Concept[] = [
+  {
+    id: 'magic',
+    phrases: list`magic, magical, wizard, sorcery, sorcerer, spells, wizardry, wands, enchantment`,
+    keywords: list`magic, magical, wizard, sorcery, sorcerer, spells, school of witchcraft,
+      magical creature, magical object`,
+    relatedKeywords: list`witch, fantasy world, fairy, curse, genie, wish, enchant`,
+    genreWeights: { fantasy: 0.65, family: 0.15, horror: -0.4 },
+  },
+  {
+    id: 'magicians',
+    phrases: list`magician, illusionist, magic tricks, stage magic, sleight of hand, conjurer`,
+    keywords: list`magician, illusionist, illusion`,
+    relatedKeywords: list`circus, hypnosis, deception`,
+    genreWeights: {},
+  },
+  {
+    id: 'sword-and-sorcery',
+    phrases: list`sword and sorcery, high fantasy, epic fantasy, swords and magic,
+      dungeons and dragons, tolkien, middle earth`,
+    keywords: list`sword and sorcery, high fantasy, dragon, elves`,
+    relatedKeywords: list`wizard, dwarf, quest, kingdom, sword, barbarian, orcs, troll, warrior,
+      prophecy`,
+    genreWeights: { fantasy: 0.55, adventure: 0.3 },
+  },
+  {
+    id: 'mythology',
+    phrases: list`mythology, myth, mythological, mythic, legend, folklore, ancient gods, greek gods,
+      gods and heroes, gods and monsters`,
+    keywords: list`mythology, myth, legend, folklore, greek mythology, norse mythology,
+      based on myths legends or folklore`,
+    relatedKeywords: list`demigod, zeus, mythical creature, king arthur, ancient greece`,
+    genreWeights: { fantasy: 0.45, adventure: 0.25 },
+  },
+  {
+    id: 'afterlife',
+    phrases: list`afterlife, life after death, after death, after we die, heaven, the other side,
+      great beyond, purgatory, limbo`,
+    keywords: list`afterlife, life after death, heaven, purgatory, reincarnation, angel,
+      near death experience`,
+    relatedKeywords: list`hell, grim reaper, soul, ghost, back from the dead, guardian angel`,
+    genreWeights: { fantasy: 0.45, drama: 0.15, horror: -0.3 },
+  },
+  {
+    id: 'dreams',
+    phrases: list`dreams, dream world, lucid dreaming, inside dreams, subconscious`,
+    keywords: list`dreams, dream world, subconscious, dream sequence`,
+    relatedKeywords: list`nightmare, surrealism, sleep, reality vs fantasy, daydreaming,
+      imagination`,
+    genreWeights: { fantasy: 0.3, scienceFiction: 0.15 },
+  },
+  {
+    id: 'body-swap',
+    phrases: list`body swap, swap bodies, switch bodies, switch places, trade places, swap lives,
+      someone elses body, mistaken identity`,
+    keywords: list`body swap, mistaken identity, body switch, body exchange, identity swap`,
+    relatedKeywords: list`role reversal, look alike, impersonation, wish`,
+    genreWeights: { comedy: 0.5, fantasy: 0.2 },
+  },
+  {
+    id: 'immortality',
+    phrases: list`immortality, immortal, live forever, eternal life, never ages, never grow old`,
+    keywords: list`immortality, immortal, eternal youth`,
+    relatedKeywords: list`vampire, fountain of youth, reincarnation`,
+    genreWeights: { fantasy: 0.35 },
+  },
+  {
+    id: 'dinosaurs',
+    phrases: list`dinosaur, dino, prehistoric, t rex, jurassic`,
+    keywords: list`dinosaur, prehistoric, tyrannosaurus rex, prehistoric creature, prehistory`,
+    relatedKeywords: list`paleontology, stone age, cavemen, ice age, mammoth`,
+    genreWeights: { adventure: 0.3 },
+  },
+];

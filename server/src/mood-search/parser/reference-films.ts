@@ -1,0 +1,84 @@
+import type { IndexedFilm } from '../indexing/indexed-film.js';
+import type { TitleIndex } from '../indexing/title-index.js';
+import { findLexiconEntry } from '../lexicon/lookup.js';
+import { isStopWord } from '../text/stop-words.js';
+import { CLAUSE_SEPARATOR, getPhraseKey } from '../text/words.js';
+
+/** Text that announces a title. "I would like" and "I feel like" announce a mood instead. */
+const TITLE_INTRODUCTION_PATTERN =
+  /\b((?<!\b(would|id|i feel|feeling|i|we|not|nothing|dont) |^feel )like|similar to|vein of|style of|spirit of|lines of|reminds? me of|reminiscent of|loved|liked|enjoyed|watched|fans? of|a la|(vibes?|feel|feeling|energy|mood) (as|of))$/;
+
+/** Text after which a title is possible, but so is a description. */
+const POSSIBLE_INTRODUCTION_PATTERN = /(^|\b(like|love|meets))$/;
+
+/** What can follow a title. Otherwise "like a warm hug" would end at a film named "A Warm". */
+const TITLE_END_PATTERN =
+  /^($|,|(but|and|or|with|without|only|except|though|yet|just|meets|from|in|on|set|for|that|under|less|more|not|please|tonight|vibes?|style|\d{4})\b)/;
+
+/** What must follow a title that nothing announced. */
+const UNANNOUNCED_TITLE_END_PATTERN = /^(, )?($|(but|meets|vibes?|style)\b)/;
+
+/** An unannounced title must be this well known, because many moods are also obscure titles. */
+const UNANNOUNCED_TITLE_MIN_VOTE_COUNT = 2000;
+
+interface TitleMatch {
+  film: IndexedFilm;
+  endIndex: number;
+}
+
+function isDescription(text: string): boolean {
+  const key = getPhraseKey(text);
+  const isConceptPhrase = (phraseKey: string) =>
+    Boolean(findLexiconEntry(phraseKey)?.phrases.length);
+  return (
+    isConceptPhrase(key) || key.split(' ').every(stem => isStopWord(stem) || isConceptPhrase(stem))
+  );
+}
+
+/** Finds the longest title that starts at `startIndex`. */
+function findTitle(
+  words: string[],
+  startIndex: number,
+  isAnnounced: boolean,
+  titleIndex: TitleIndex,
+): TitleMatch | undefined {
+  const endPattern = isAnnounced ? TITLE_END_PATTERN : UNANNOUNCED_TITLE_END_PATTERN;
+  for (let endIndex = words.length; endIndex > startIndex; endIndex--) {
+    const title = words.slice(startIndex, endIndex).join(' ');
+    const film = endPattern.test(words.slice(endIndex).join(' ')) && titleIndex.findFilm(title);
+    if (
+      film &&
+      (isAnnounced || (film.voteCount >= UNANNOUNCED_TITLE_MIN_VOTE_COUNT && !isDescription(title)))
+    ) {
+      return { film, endIndex };
+    }
+  }
+  return undefined;
+}
+
+/** Removes the titles from normalized `text`: "like amelie but darker", "alien meets jaws". */
+export function extractReferenceFilms(
+  text: string,
+  titleIndex: TitleIndex,
+): { referenceFilms: IndexedFilm[]; remainingText: string } {
+  const words = text.split(' ');
+  const referenceFilms: IndexedFilm[] = [];
+  let remainingText = '';
+  let index = 0;
+  while (index < words.length) {
+    const continuesTitleList = referenceFilms.length > 0 && /, (and|or|meets)$/.test(remainingText);
+    const isAnnounced = TITLE_INTRODUCTION_PATTERN.test(remainingText);
+    const isPossible =
+      isAnnounced || continuesTitleList || POSSIBLE_INTRODUCTION_PATTERN.test(remainingText);
+    const match = isPossible ? findTitle(words, index, isAnnounced, titleIndex) : undefined;
+    if (match) {
+      referenceFilms.push(match.film);
+      remainingText = `${remainingText.replace(TITLE_INTRODUCTION_PATTERN, '').trim()} ${CLAUSE_SEPARATOR}`;
+      index = match.endIndex;
+    } else {
+      remainingText = [remainingText, words[index]].join(' ').trim();
+      index += 1;
+    }
+  }
+  return { referenceFilms, remainingText };
+}
