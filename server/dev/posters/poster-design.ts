@@ -17,7 +17,7 @@ const ICON_PATHS_BY_GENRE_ID = new Map<number | undefined, string>([
   [GENRE.action, icons.mdiFlash],
   [GENRE.adventure, icons.mdiCompassRose],
   [GENRE.animation, icons.mdiPalette],
-  [GENRE.comedy, icons.mdiEmoticonLol],
+  [GENRE.comedy, icons.mdiEmoticonExcited],
   [GENRE.crime, icons.mdiFingerprint],
   [GENRE.documentary, icons.mdiVideoVintage],
   [GENRE.drama, icons.mdiDramaMasks],

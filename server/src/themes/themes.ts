@@ -25,7 +25,7 @@ export const THEMES: readonly Theme[] = [
   CRIME_THEMES.theUnderworld,
   ACTION_THEMES.xMarksTheSpot,
   WORLD_AND_ERA_THEMES.madeInKorea,
-  FAMILY_THEMES.saturdayMorning,
+  FAMILY_THEMES.cartoonCapers,
   WORLD_AND_ERA_THEMES.newYorkStories,
   SPECULATIVE_THEMES.farFromHome,
   COMEDY_AND_ROMANCE_THEMES.meetCute,

@@ -4,9 +4,9 @@ import { getKeywordIds } from '../keywords.js';
 import type { Theme } from '../theme.js';
 
 export const FAMILY_THEMES = {
-  saturdayMorning: {
-    id: 'saturday-morning',
-    title: 'Saturday morning',
+  cartoonCapers: {
+    id: 'cartoon-capers',
+    title: 'Cartoon capers',
     blurb: 'Cartoons good enough to stay up for.',
     discoverParams: createDiscoverParams({
       genreIds: [GENRE.animation, GENRE.comedy, GENRE.family],
