@@ -31,6 +31,13 @@ export function buildTestFilm(overrides: Partial<FilmDetails> = {}): FilmDetails
   };
 }
 
+export function buildTestFilms(
+  filmCount: number,
+  overrides: Partial<FilmDetails> = {},
+): FilmDetails[] {
+  return Array.from({ length: filmCount }, () => buildTestFilm(overrides));
+}
+
 export async function insertTestFilm(
   db: Database,
   overrides: Partial<FilmDetails> = {},
