@@ -1,5 +1,6 @@
 import { difference } from 'lodash-es';
 
+import { clampTimestamp } from '../clock.js';
 import type { Database } from '../db/query.js';
 import type { Dependencies } from '../dependencies.js';
 import { findUnknownFilmIds } from '../films/queries.js';
@@ -80,15 +81,10 @@ function inferPreferencesKey(
   return isOtherSelection ? null : storedSet.content.preferencesKey;
 }
 
-/** A device whose clock is ahead must not win over later changes from other devices. */
 function clampTimestamps(progress: Progress, now: Date): Progress {
   return {
     ...progress,
     picks: progress.picks.map(pick => ({ ...pick, chosenAt: clampTimestamp(pick.chosenAt, now) })),
     updatedAt: progress.updatedAt && clampTimestamp(progress.updatedAt, now),
   };
-}
-
-function clampTimestamp(timestamp: string, now: Date): string {
-  return new Date(Math.min(Date.parse(timestamp), now.getTime())).toISOString();
 }

@@ -15,6 +15,13 @@ import {
 } from './select-films.js';
 import { listThemesFrom } from './theme-rotation.js';
 
+interface ThemeRequest {
+  db: Database;
+  user: User;
+  theme: Theme;
+  options: SelectionOptions;
+}
+
 /**
  * Selects the films of the theme scheduled for `dateKey`, or of the next theme that has enough
  * films for the user's filters. Reads only PostgreSQL, so it works during a TMDB outage.
@@ -28,31 +35,45 @@ export async function selectThemeAndFilms(
   const options = { ...history, seed: `${user.id}:${dateKey}` };
   const themes = listThemesFrom(dateKey).filter(theme => !adjacentThemeIds.includes(theme.id));
 
-  for (const theme of themes) {
-    const selection = await selectThemeFilms(db, user, theme, options);
-    if (selection) {
-      return { themeId: theme.id, ...selection };
+  // Filters leave many themes short, and a later theme's own films fit better than fallback films.
+  const passes = hasFilters(user)
+    ? [selectFreshCandidates, selectWithFallback]
+    : [selectWithFallback];
+  for (const selectFilms of passes) {
+    for (const theme of themes) {
+      const selection = await selectFilms({ db, user, theme, options });
+      if (selection?.filmIds.length === SET_FILM_COUNT) {
+        return { themeId: theme.id, ...selection };
+      }
     }
   }
   const message = `no theme has ${SET_FILM_COUNT} films to offer on dateKey ${dateKey}`;
   throw new ApiError(hasFilters(user) ? 'no_matching_films' : 'film_data_unavailable', message);
 }
 
-async function selectThemeFilms(
-  db: Database,
-  user: User,
-  theme: Theme,
-  options: SelectionOptions,
-): Promise<FilmSelection | undefined> {
-  const applyFilters = (films: Candidate[]) => films.filter(film => matchesFilters(film, user));
+async function selectFreshCandidates(request: ThemeRequest): Promise<FilmSelection | undefined> {
+  const candidates = await findMatchingFilms(findThemeCandidates, request);
+  return needsFallbackFilms(candidates, request.options)
+    ? undefined
+    : selectNightlyFilms(candidates, [], request.options);
+}
 
-  const candidates = applyFilters(await findThemeCandidates(db, theme, user));
+async function selectWithFallback(request: ThemeRequest): Promise<FilmSelection | undefined> {
+  const candidates = await findMatchingFilms(findThemeCandidates, request);
+  // The theme is not loaded yet, or the filters rule it out.
   if (candidates.length < SET_FILM_COUNT) {
     return undefined;
   }
-  const fallbackFilms = needsFallbackFilms(candidates, options)
-    ? applyFilters(await findFallbackFilms(db, theme, user))
+  const fallbackFilms = needsFallbackFilms(candidates, request.options)
+    ? await findMatchingFilms(findFallbackFilms, request)
     : [];
-  const selection = selectNightlyFilms(candidates, fallbackFilms, options);
-  return selection.filmIds.length === SET_FILM_COUNT ? selection : undefined;
+  return selectNightlyFilms(candidates, fallbackFilms, request.options);
+}
+
+async function findMatchingFilms(
+  findFilms: (db: Database, theme: Theme, user: User) => Promise<Candidate[]>,
+  { db, user, theme }: ThemeRequest,
+): Promise<Candidate[]> {
+  const films = await findFilms(db, theme, user);
+  return films.filter(film => matchesFilters(film, user));
 }

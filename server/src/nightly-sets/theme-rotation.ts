@@ -13,12 +13,12 @@ export function findTheme(themeId: string): Theme | undefined {
   return THEMES.find(theme => theme.id === themeId);
 }
 
-/** A stored set outlives the removal of its theme from THEMES, and then shows a generic one. */
+/** Falls back to a generic theme, because another release of the server may have stored the id. */
 export function getStoredTheme(themeId: string): Theme {
   return (
     findTheme(themeId) ?? {
       id: themeId,
-      title: 'Film Night',
+      title: 'Film night',
       blurb: 'Four films, three choices, one winner.',
       discoverParams: { minVoteCount: MIN_VOTE_COUNT, sortBy: 'vote_count.desc' },
     }
