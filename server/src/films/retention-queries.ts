@@ -1,26 +1,32 @@
 import { executeStatement, type Database } from '../db/query.js';
 
+const PLACEHOLDER_TITLE = 'Film no longer available';
+
 interface RetentionBatch {
   /** Data fetched before this time is expired. */
   cutoff: Date;
   maxFilmCount: number;
 }
 
-/** Overwrites expired films with a placeholder and returns their number. */
+/**
+ * Overwrites expired films with a placeholder and returns their number. `fetched_at` stays, so the
+ * catalog job restores a film as soon as TMDB serves it again.
+ */
 export function eraseExpiredFilms(
   db: Database,
   { cutoff, maxFilmCount }: RetentionBatch,
-  now: Date,
 ): Promise<number> {
   return executeStatement(
     db,
     `UPDATE films
-     SET title = 'Film no longer available', original_title = '', year = NULL, overview = '',
+     SET title = $3, original_title = '', year = NULL, overview = '',
          tagline = '', poster_path = NULL, runtime = NULL, genre_ids = '{}', keywords = '{}',
          vote_average = 0, vote_count = 0, original_language = '', certification = NULL,
-         trailer_url = NULL, is_offerable = false, fetched_at = $3
-     WHERE tmdb_id IN (SELECT tmdb_id FROM films WHERE fetched_at < $1 LIMIT $2 FOR NO KEY UPDATE)`,
-    [cutoff, maxFilmCount, now],
+         trailer_url = NULL, is_offerable = false
+     WHERE tmdb_id IN (
+       SELECT tmdb_id FROM films WHERE fetched_at < $1 AND title <> $3 LIMIT $2 FOR NO KEY UPDATE
+     )`,
+    [cutoff, maxFilmCount, PLACEHOLDER_TITLE],
   );
 }
 

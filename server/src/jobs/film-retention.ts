@@ -6,6 +6,7 @@ import {
   deleteExpiredProviders,
   eraseExpiredFilms,
 } from '../films/retention-queries.js';
+import { runInBatches } from './batches.js';
 
 // TMDB's terms allow 6 months, the shortest of which is 181 days, and this job runs daily.
 const MAX_DATA_AGE = { days: 180 };
@@ -14,11 +15,15 @@ const MAX_DATA_AGE = { days: 180 };
 const BATCH_SIZE = 500;
 
 /** The daily job: removes TMDB data that could not be refreshed within the retention limit. */
-export async function eraseExpiredFilmData({ pool, clock }: RefreshDependencies): Promise<void> {
-  const now = clock.now();
-  const cutoff = DateTime.fromJSDate(now, { zone: 'utc' }).minus(MAX_DATA_AGE).toJSDate();
+export async function eraseExpiredFilmData({
+  pool,
+  clock,
+  logger,
+}: RefreshDependencies): Promise<void> {
+  const cutoff = DateTime.fromJSDate(clock.now(), { zone: 'utc' }).minus(MAX_DATA_AGE).toJSDate();
   const batch = { cutoff, maxFilmCount: BATCH_SIZE };
-  while ((await eraseExpiredFilms(pool, batch, now)) > 0);
-  while ((await deleteExpiredOffers(pool, batch)) > 0);
+  const filmCount = await runInBatches(() => eraseExpiredFilms(pool, batch));
+  const offersFilmCount = await runInBatches(() => deleteExpiredOffers(pool, batch));
   await deleteExpiredProviders(pool, cutoff);
+  logger.info({ filmCount, offersFilmCount }, 'erased expired film data');
 }
