@@ -58,16 +58,21 @@ const offersLineSchema = z.object({
 
 /** Reads `films.jsonl`, `watch-providers.jsonl` and any `posters/<id>.jpg` in `directory`. */
 export async function loadDirectoryCatalog(directory: string): Promise<Catalog> {
-  const filmLines = await readJsonLines(path.join(directory, 'films.jsonl'), filmLineSchema);
+  const films = await readCatalogFilms(path.join(directory, 'films.jsonl'));
   const offersFile = path.join(directory, 'watch-providers.jsonl');
   const offersLines = await readJsonLines(offersFile, offersLineSchema);
   return {
-    films: filmLines.map(line => toCatalogFilm(line, directory)),
+    films,
     offersByFilmId: new Map(offersLines.map(line => [line.id, line.results])),
   };
 }
 
-async function readJsonLines<Line>(file: string, schema: z.ZodType<Line>): Promise<Line[]> {
+export async function readCatalogFilms(file: string): Promise<CatalogFilm[]> {
+  const filmLines = await readJsonLines(file, filmLineSchema);
+  return filmLines.map(line => toCatalogFilm(line, path.dirname(file)));
+}
+
+export async function readJsonLines<Line>(file: string, schema: z.ZodType<Line>): Promise<Line[]> {
   const lines = (await readFile(file, 'utf8')).split('\n');
   return lines.flatMap((line, index) => {
     try {

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express from 'express';
 
+import { startHttpServer } from '../../src/http/http-server.js';
 import type { Catalog } from '../catalog/catalog.js';
 import { sendError } from './errors.js';
 import { createTmdbRouter } from './routes.js';
@@ -17,18 +16,9 @@ export interface FakeTmdbServer {
 
 /** Serves `catalog` through the part of TMDB's API that Duskpick calls, on a free loopback port. */
 export async function startFakeTmdbServer(catalog: Catalog): Promise<FakeTmdbServer> {
-  const server = createFakeTmdbApp(catalog).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  // address() returns a string only for a server on a pipe or a Unix socket.
-  const { port } = server.address() as AddressInfo;
-  return {
-    baseUrl: `http://127.0.0.1:${port}/3`,
-    close: async () => {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  const app = createFakeTmdbApp(catalog);
+  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  return { baseUrl: `http://127.0.0.1:${port}/3`, close };
 }
 
 function createFakeTmdbApp(catalog: Catalog): express.Express {

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 
 import express from 'express';
@@ -8,16 +7,14 @@ import { z } from 'zod';
 
 import type { CatalogFilm } from '../../dev/catalog/catalog.js';
 import { createPosterRouter } from '../../dev/posters/router.js';
+import { startHttpServer } from '../../src/http/http-server.js';
 import { buildCatalog, createTemporaryDirectory } from '../support/catalog.js';
 
 async function requestPoster(posterUrl: string, film: Partial<CatalogFilm> = {}) {
   const app = express().use(createPosterRouter(buildCatalog([film])));
-  const server = app.listen(0, '127.0.0.1');
-  onTestFinished(() => {
-    server.close();
-  });
-  await once(server, 'listening');
-  return request(server).get(posterUrl);
+  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  onTestFinished(close);
+  return request(`http://127.0.0.1:${port}`).get(posterUrl);
 }
 
 /** Reads the IHDR chunk, which has a fixed offset in a PNG file. */
