@@ -1,6 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import { colors } from '@/styles/theme';
+
 import { formatPickerTime, parsePickerTime, PICKER_TIME_ZONE } from './pickerTime';
 import type { TimePickerProps } from './types';
 
@@ -14,6 +16,8 @@ export function AndroidTimePicker({ time, onConfirm, onDismiss }: TimePickerProp
       mode: 'time',
       value: parsePickerTime(time),
       timeZoneName: PICKER_TIME_ZONE,
+      positiveButton: { textColor: colors.accentText },
+      negativeButton: { textColor: colors.text },
       onValueChange: (_event, date) => handleConfirm(formatPickerTime(date)),
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),
