@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/environment';
-
-const EXPORT_DIRECTORY = `dist/${APP_PORT}`;
+import { API_PORT, API_URL, APP_PORT, APP_URL, EXPORT_DIRECTORY } from './e2e/support/environment';
 
 function findChromium(): string {
   const command = process.env.CHROMIUM_PATH ?? 'chromium';
@@ -47,7 +45,7 @@ export default defineConfig({
       name: 'app',
       command: [
         `npx expo export --platform web --output-dir ${EXPORT_DIRECTORY} dev`,
-        `npx http-server dev/${EXPORT_DIRECTORY} -a 127.0.0.1 --port ${APP_PORT} --silent`,
+        'node --import tsx e2e/support/serveApp.ts',
       ].join(' && '),
       env: {
         PORT: API_PORT,

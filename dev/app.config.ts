@@ -11,5 +11,6 @@ export default {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  web: { favicon: require.resolve('../assets/icon.png') },
   extra: { apiPort: process.env.PORT ?? '3000' },
 };

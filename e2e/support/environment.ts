@@ -4,3 +4,6 @@ export const APP_PORT = process.env.E2E_APP_PORT ?? '8100';
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`;
+
+/** Relative to dev/, the Expo root that is exported. */
+export const EXPORT_DIRECTORY = `dist/${APP_PORT}`;
