@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'headers-polyfill',
   'immer',
   'msw',
+  'p-timeout',
   'react-native',
   'react-redux',
   'rettime',
