@@ -4,6 +4,7 @@ import { GENRE } from '../../tmdb/genres.js';
 import type { FilmDetails } from '../../tmdb/types.js';
 import type { GenreName } from '../lexicon/concept.js';
 import { isIgnoredWord, splitWords, stemWord } from '../text/words.js';
+import { isToneTag } from './tone-tags.js';
 
 export type SearchableFilm = Omit<FilmDetails, 'posterPath' | 'trailerUrl' | 'isOfferable'>;
 
@@ -16,6 +17,8 @@ export interface IndexedFilm extends Omit<
   position: number;
   genres: GenreName[];
   keywordKeys: string[];
+  /** How many of `keywordKeys` are tone tags. */
+  toneTagCount: number;
   titleKey: string;
   overviewKey: string;
   taglineKey: string;
@@ -44,23 +47,27 @@ export function createFilmConverter(): (film: SearchableFilm, position: number) 
       : keyword.split(KEYWORD_QUALIFIER_PATTERN).map(getKey),
   );
 
-  return (film, position) => ({
-    position,
-    tmdbId: film.tmdbId,
-    title: film.title,
-    originalTitle: film.originalTitle,
-    year: film.year,
-    runtime: film.runtime,
-    voteAverage: film.voteAverage,
-    voteCount: film.voteCount,
-    originalLanguage: film.originalLanguage,
-    certification: film.certification,
-    genres: film.genreIds.flatMap(id => GENRE_NAMES.filter(name => GENRE[name] === id)),
-    keywordKeys: uniq(film.keywords.flatMap(keyword => getKeywordKeys(keyword))),
-    titleKey: getKey(film.title),
-    overviewKey: getKey(film.overview),
-    taglineKey: getKey(film.tagline),
-  });
+  return (film, position) => {
+    const keywordKeys = uniq(film.keywords.flatMap(keyword => getKeywordKeys(keyword)));
+    return {
+      position,
+      tmdbId: film.tmdbId,
+      title: film.title,
+      originalTitle: film.originalTitle,
+      year: film.year,
+      runtime: film.runtime,
+      voteAverage: film.voteAverage,
+      voteCount: film.voteCount,
+      originalLanguage: film.originalLanguage,
+      certification: film.certification,
+      genres: film.genreIds.flatMap(id => GENRE_NAMES.filter(name => GENRE[name] === id)),
+      keywordKeys,
+      toneTagCount: keywordKeys.filter(isToneTag).length,
+      titleKey: getKey(film.title),
+      overviewKey: getKey(film.overview),
+      taglineKey: getKey(film.tagline),
+    };
+  };
 }
 
 /** Whether the words of `phraseKey` are adjacent in `textKey`. */

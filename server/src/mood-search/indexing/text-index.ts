@@ -2,6 +2,7 @@ import MiniSearch from 'minisearch';
 
 import { isStopWord } from '../text/stop-words.js';
 import { containsPhrase, type IndexedFilm } from './indexed-film.js';
+import { isToneTag } from './tone-tags.js';
 
 const FIELD_BOOSTS = { keywordKeys: 2, overviewKey: 1, taglineKey: 0.4, titleKey: 0.4 };
 
@@ -10,6 +11,8 @@ const BM25_EVIDENCE_SCALE = 0.2;
 
 /** Added when the phrase is a whole keyword: "space" and not "space marine". */
 const EXACT_KEYWORD_EVIDENCE = 0.6;
+
+const TYPICAL_KEYWORD_COUNT = 10;
 
 export interface TextMatch {
   film: IndexedFilm;
@@ -28,6 +31,15 @@ function mentionsPhrase(film: IndexedFilm, phraseKey: string): boolean {
   return [...film.keywordKeys, film.overviewKey, film.taglineKey, film.titleKey].some(textKey =>
     containsPhrase(textKey, phraseKey),
   );
+}
+
+/** One keyword in forty says less about a film than one in five. Tone tags dilute even faster. */
+function getKeywordWeight({ keywordKeys, toneTagCount }: IndexedFilm, key: string): number {
+  if (isToneTag(key)) {
+    return 3 / (2 + toneTagCount);
+  }
+  const subjectCount = keywordKeys.length - toneTagCount;
+  return (3 * TYPICAL_KEYWORD_COUNT) / (2 * TYPICAL_KEYWORD_COUNT + subjectCount);
 }
 
 export function createTextIndex(): TextIndex {
@@ -55,10 +67,11 @@ export function createTextIndex(): TextIndex {
           return [];
         }
         // MiniSearch sums over the terms and then multiplies by their count.
-        const scorePerTerm = score / queryTerms.length ** 2;
+        const textEvidence = (BM25_EVIDENCE_SCALE * score) / queryTerms.length ** 2 / maxIdf;
         const isKeyword = film.keywordKeys.includes(phraseKey);
-        const evidence =
-          (BM25_EVIDENCE_SCALE * scorePerTerm) / maxIdf + (isKeyword ? EXACT_KEYWORD_EVIDENCE : 0);
+        const evidence = isKeyword
+          ? (textEvidence + EXACT_KEYWORD_EVIDENCE) * getKeywordWeight(film, phraseKey)
+          : textEvidence;
         return { film, evidence, isKeyword };
       });
     },

@@ -1,31 +1,68 @@
+import { uniq, uniqBy } from 'lodash-es';
+
+import { isStopWord } from '../text/stop-words.js';
 import { getPhraseKey } from '../text/words.js';
 import { DEFINING_GENRE_WEIGHT, type Concept } from './concept.js';
 import { CONCEPTS } from './concepts.js';
 
-/** The concepts that list one phrase, by the field that lists it. */
-export type LexiconEntry = Record<(typeof PHRASE_FIELDS)[number], Concept[]>;
-
-const PHRASE_FIELDS = ['phrases', 'keywords', 'relatedKeywords'] as const;
-
-function buildEntriesByKey(): Map<string, LexiconEntry> {
-  const entriesByKey = new Map<string, LexiconEntry>();
-  for (const concept of CONCEPTS) {
-    for (const field of PHRASE_FIELDS) {
-      for (const key of new Set(concept[field].map(getPhraseKey))) {
-        const entry = entriesByKey.get(key) ?? { phrases: [], keywords: [], relatedKeywords: [] };
-        entry[field].push(concept);
-        entriesByKey.set(key, entry);
-      }
-    }
-  }
-  return entriesByKey;
+/** How strongly a term suggests a concept that it does not name, from 0 to 1. */
+export interface Association {
+  concept: Concept;
+  strength: number;
 }
 
-const ENTRIES_BY_KEY = buildEntriesByKey();
+function getContentStems(key: string): string[] {
+  return key.split(' ').filter(stem => !isStopWord(stem));
+}
 
-/** `key` is a result of `getPhraseKey`. */
-export function findLexiconEntry(key: string): LexiconEntry | undefined {
-  return ENTRIES_BY_KEY.get(key);
+function indexConcepts(getKeys: (concept: Concept) => string[]): Map<string, Concept[]> {
+  const conceptsByKey = new Map<string, Concept[]>();
+  for (const concept of CONCEPTS) {
+    for (const key of uniq(getKeys(concept))) {
+      conceptsByKey.set(key, [...(conceptsByKey.get(key) ?? []), concept]);
+    }
+  }
+  return conceptsByKey;
+}
+
+const BY_PHRASE = indexConcepts(concept => concept.phrases.map(getPhraseKey));
+const BY_KEYWORD = indexConcepts(concept => concept.keywords.map(getPhraseKey));
+const BY_RELATED_KEYWORD = indexConcepts(concept => concept.relatedKeywords.map(getPhraseKey));
+const BY_WORD = indexConcepts(({ phrases, keywords }) =>
+  [...phrases, ...keywords].map(getPhraseKey).flatMap(getContentStems),
+);
+
+/** Strongest first. */
+const ASSOCIATION_SOURCES = [
+  { conceptsByKey: BY_KEYWORD, strength: 0.6 },
+  { conceptsByKey: BY_RELATED_KEYWORD, strength: 0.35 },
+  { conceptsByKey: BY_WORD, strength: 0.3 },
+];
+
+const PHRASE_KEYS_BY_CONTENT = new Map(
+  [...BY_PHRASE.keys()].map(key => [getContentStems(key).join(' '), key]),
+);
+
+export function isLexiconPhrase(key: string): boolean {
+  return BY_PHRASE.has(key) || BY_KEYWORD.has(key) || BY_RELATED_KEYWORD.has(key);
+}
+
+/** Returns the key of the phrase that differs from `key` only in its stop words. */
+export function findIdiomKey(key: string): string | undefined {
+  return PHRASE_KEYS_BY_CONTENT.get(getContentStems(key).join(' '));
+}
+
+export function getNamedConcepts(key: string): Concept[] {
+  return BY_PHRASE.get(key) ?? [];
+}
+
+/** "Vault" suggests `heist`. A term that many concepts share suggests each of them less. */
+export function getAssociations(key: string): Association[] {
+  const associations = ASSOCIATION_SOURCES.flatMap(({ conceptsByKey, strength }) => {
+    const concepts = conceptsByKey.get(key) ?? [];
+    return concepts.map(concept => ({ concept, strength: strength / Math.sqrt(concepts.length) }));
+  });
+  return uniqBy(associations, association => association.concept);
 }
 
 export function findOppositeConcept({ oppositeId }: Concept): Concept | undefined {

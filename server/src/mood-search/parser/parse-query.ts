@@ -2,10 +2,10 @@ import type { FilmFilter } from '../film-filter.js';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
 import type { Concept } from '../lexicon/concept.js';
-import { findLexiconEntry, getDefiningGenres } from '../lexicon/lookup.js';
+import { findOppositeConcept, getDefiningGenres, getNamedConcepts } from '../lexicon/lookup.js';
 import { normalizeText } from '../text/words.js';
 import { extractLimits } from './limits.js';
-import { isNegationWord, splitPhrases, type QueryPhrase } from './phrases.js';
+import { isNegationWord, markNegatedPhrases, type QueryPhrase } from './negation.js';
 import { extractReferenceFilms } from './reference-films.js';
 import { correctTypo } from './typos.js';
 
@@ -26,11 +26,10 @@ export interface ParsedQuery {
 }
 
 function groupTopics(phrases: QueryPhrase[]): Topics {
-  const getConcepts = (key: string) => findLexiconEntry(key)?.phrases ?? [];
   const keys = [...new Set(phrases.map(phrase => phrase.key))];
   return {
-    concepts: keys.flatMap(getConcepts),
-    terms: keys.filter(key => getConcepts(key).length === 0),
+    concepts: keys.flatMap(getNamedConcepts),
+    terms: keys.filter(key => getNamedConcepts(key).length === 0),
   };
 }
 
@@ -46,9 +45,14 @@ export function parseQuery(query: string, index: MoodIndex, currentYear: number)
   // Titles come first, because they can look like limits or moods: "like 127 Hours".
   const titleResult = extractReferenceFilms(normalizeText(query), index.titleIndex);
   const limitResult = extractLimits(titleResult.remainingText, currentYear);
-  const phrases = splitPhrases(correctTypos(limitResult.remainingText, index));
+  const phrases = markNegatedPhrases(correctTypos(limitResult.remainingText, index));
   const included = groupTopics(phrases.filter(phrase => !phrase.isNegated));
   const negated = groupTopics(phrases.filter(phrase => phrase.isNegated));
+
+  // "Nothing sad" by itself asks for the opposite.
+  if (included.concepts.length === 0) {
+    included.concepts = negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []);
+  }
 
   // "Horror, but not too scary" lowers the scariest films and excludes no genre.
   const includedGenres = included.concepts.flatMap(getDefiningGenres);

@@ -1,6 +1,6 @@
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { TitleIndex } from '../indexing/title-index.js';
-import { findLexiconEntry } from '../lexicon/lookup.js';
+import { getNamedConcepts } from '../lexicon/lookup.js';
 import { isStopWord } from '../text/stop-words.js';
 import { CLAUSE_SEPARATOR, getPhraseKey } from '../text/words.js';
 
@@ -16,10 +16,10 @@ const TITLE_END_PATTERN =
   /^($|,|(but|and|or|with|without|only|except|though|yet|just|meets|from|in|on|set|for|that|under|less|more|not|please|tonight|vibes?|style|\d{4})\b)/;
 
 /** What must follow a title that nothing announced. */
-const UNANNOUNCED_TITLE_END_PATTERN = /^(, )?($|(but|meets|vibes?|style)\b)/;
+const UNANNOUNCED_TITLE_END_PATTERN = /^(, )?($|(but|meets|with|without|vibes?|style)\b)/;
 
-/** An unannounced title must be this well known, because many moods are also obscure titles. */
-const UNANNOUNCED_TITLE_MIN_VOTE_COUNT = 2000;
+/** An unannounced or descriptive title must be this well known: many moods are obscure titles. */
+const AMBIGUOUS_TITLE_MIN_VOTE_COUNT = 2000;
 
 interface TitleMatch {
   film: IndexedFilm;
@@ -28,11 +28,15 @@ interface TitleMatch {
 
 function isDescription(text: string): boolean {
   const key = getPhraseKey(text);
-  const isConceptPhrase = (phraseKey: string) =>
-    Boolean(findLexiconEntry(phraseKey)?.phrases.length);
+  const isConceptPhrase = (phraseKey: string) => getNamedConcepts(phraseKey).length > 0;
   return (
     isConceptPhrase(key) || key.split(' ').every(stem => isStopWord(stem) || isConceptPhrase(stem))
   );
+}
+
+function isMeantAsTitle(text: string, film: IndexedFilm, isAnnounced: boolean): boolean {
+  const isWellKnown = film.voteCount >= AMBIGUOUS_TITLE_MIN_VOTE_COUNT;
+  return isAnnounced ? isWellKnown || !isDescription(text) : isWellKnown && !isDescription(text);
 }
 
 /** Finds the longest title that starts at `startIndex`. */
@@ -46,10 +50,7 @@ function findTitle(
   for (let endIndex = words.length; endIndex > startIndex; endIndex--) {
     const title = words.slice(startIndex, endIndex).join(' ');
     const film = endPattern.test(words.slice(endIndex).join(' ')) && titleIndex.findFilm(title);
-    if (
-      film &&
-      (isAnnounced || (film.voteCount >= UNANNOUNCED_TITLE_MIN_VOTE_COUNT && !isDescription(title)))
-    ) {
+    if (film && isMeantAsTitle(title, film, isAnnounced)) {
       return { film, endIndex };
     }
   }

@@ -19,7 +19,7 @@ const LEXICON_WORDS = uniq(
 const LEXICON_STEMS = new Set(LEXICON_WORDS.map(stemWord));
 
 const dictionary = new MiniSearch({ idField: 'word', fields: ['word'] });
-dictionary.addAll(LEXICON_WORDS.map(word => ({ word })));
+dictionary.addAll(uniq(LEXICON_WORDS.flatMap(word => [word, `${word}s`])).map(word => ({ word })));
 
 /** People rarely mistype the first letter, and requiring it prevents most false corrections. */
 function findSimilarWords(word: string, maxEditDistance: number): string[] {

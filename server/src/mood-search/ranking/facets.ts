@@ -1,29 +1,20 @@
-import { uniq } from 'lodash-es';
+import { compact, sumBy, uniq } from 'lodash-es';
 
-import {
-  addScore,
-  createFilmScores,
-  getScore,
-  saturateEvidence,
-  type FilmScores,
-} from '../indexing/film-scores.js';
+import { addScore, getScore, saturateEvidence, type FilmScores } from '../indexing/film-scores.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
-import type { Concept } from '../lexicon/concept.js';
-import { findLexiconEntry, findOppositeConcept } from '../lexicon/lookup.js';
+import { getAssociations } from '../lexicon/lookup.js';
 import type { ParsedQuery, Topics } from '../parser/parse-query.js';
 import { scoreSimilarity } from './similarity.js';
 
 /** Facet weights, relative to 1 for a concept that the query names once. */
 const REFERENCE_FILM_WEIGHT = 2.5;
-const OPPOSITE_CONCEPT_WEIGHT = 0.3;
-const MIN_TERM_WEIGHT = 0.15;
-const LEXICON_KEYWORD_TERM_WEIGHT = 0.9;
+const TERM_WEIGHT = { min: 0.15, max: 0.9 };
 
-/** Makes a film's own keyword worth more than the concepts that list the keyword. */
+/** Makes a film's own keyword worth more than the concepts that the keyword suggests. */
 const TERM_EVIDENCE_FACTOR = 2;
 
-/** The share of a concept's score that a film gets for a term in that field of the concept. */
-const CONCEPT_SHARES = { keywords: 0.6, relatedKeywords: 0.35 };
+/** Weaker associations come from words that many concepts share, such as "life". */
+const MIN_ASSOCIATION_STRENGTH = 0.12;
 
 /** One requirement of the query, and how well each film meets it, from 0 to 1. */
 export interface Facet {
@@ -31,72 +22,76 @@ export interface Facet {
   weight: number;
 }
 
-/** "Sad, tragic and snowy" gives `sad` more weight than `winter`, but not twice as much. */
-function createConceptFacets(concepts: Concept[], index: MoodIndex): Facet[] {
-  return uniq(concepts).map(concept => ({
-    scores: getConceptScores(index, concept),
-    weight: Math.sqrt(concepts.filter(other => other === concept).length),
-  }));
+function getStrongAssociations(term: string) {
+  return getAssociations(term).filter(({ strength }) => strength >= MIN_ASSOCIATION_STRENGTH);
 }
 
 /**
- * A term matches the films that mention it and, less, the concepts that list it: "vault" also
- * finds heists. Its weight is higher the more often films have it as a keyword, which separates
- * subjects ("lighthouse") from incidental words ("afternoon").
+ * Creates a facet for each concept that the query names, or that several of its terms suggest:
+ * "vault" and "crew" together mean a heist. Repetition adds weight, but less each time.
  */
-function createTermFacets(term: string, index: MoodIndex): Facet[] {
+function createConceptFacets({ concepts, terms }: Topics, index: MoodIndex): Facet[] {
+  const mentions = [
+    ...concepts.map(concept => ({ concept, strength: 1 })),
+    ...terms.flatMap(getStrongAssociations),
+  ];
+  return uniq(mentions.map(mention => mention.concept)).flatMap(concept => {
+    const ownMentions = mentions.filter(mention => mention.concept === concept);
+    if (ownMentions.length === 1 && !concepts.includes(concept)) {
+      return [];
+    }
+    const strength = sumBy(ownMentions, mention => mention.strength);
+    return {
+      scores: getConceptScores(index, concept),
+      weight: Math.min(strength, Math.sqrt(strength)),
+    };
+  });
+}
+
+/**
+ * A term matches the films that mention it and, less, the concepts that it suggests. It weighs more
+ * the more often films have it as a keyword, which separates subjects ("lighthouse") from
+ * incidental words ("afternoon").
+ */
+function createTermFacet(term: string, index: MoodIndex): Facet | undefined {
   const matches = index.textIndex.findMatches(term);
-  const entry = findLexiconEntry(term);
-  if (matches.length === 0 && !entry) {
-    return [];
+  const associations = getStrongAssociations(term);
+  if (matches.length === 0 && associations.length === 0) {
+    return undefined;
   }
   const evidence = new Float32Array(index.films.length);
   for (const match of matches) {
     addScore(evidence, match.film, TERM_EVIDENCE_FACTOR * match.evidence);
   }
-  for (const field of ['keywords', 'relatedKeywords'] as const) {
-    const concepts = entry?.[field] ?? [];
-    for (const scores of concepts.map(concept => getConceptScores(index, concept))) {
-      const share = CONCEPT_SHARES[field] / Math.sqrt(concepts.length);
-      for (const film of index.films) {
-        addScore(evidence, film, share * getScore(scores, film));
-      }
+  for (const { concept, strength } of associations) {
+    const conceptScores = getConceptScores(index, concept);
+    for (const film of index.films) {
+      addScore(evidence, film, strength * getScore(conceptScores, film));
     }
   }
 
   const keywordShare = matches.filter(match => match.isKeyword).length / (matches.length + 1);
-  const weight = entry?.keywords.length
-    ? LEXICON_KEYWORD_TERM_WEIGHT
-    : Math.min(MIN_TERM_WEIGHT + keywordShare, LEXICON_KEYWORD_TERM_WEIGHT);
-  return [
-    {
-      scores: createFilmScores(index.films, film => saturateEvidence(getScore(evidence, film))),
-      weight,
-    },
-  ];
+  const topicality = Math.max(keywordShare, ...associations.map(({ strength }) => strength));
+  return {
+    scores: evidence.map(saturateEvidence),
+    weight: Math.min(TERM_WEIGHT.min + topicality, TERM_WEIGHT.max),
+  };
 }
 
-export function createTopicFacets({ concepts, terms }: Topics, index: MoodIndex): Facet[] {
+export function createTopicFacets(topics: Topics, index: MoodIndex): Facet[] {
   return [
-    ...createConceptFacets(concepts, index),
-    ...terms.flatMap(term => createTermFacets(term, index)),
+    ...createConceptFacets(topics, index),
+    ...compact(topics.terms.map(term => createTermFacet(term, index))),
   ];
 }
 
 /** Returns everything that `query` asks for. */
 export function createIncludedFacets(query: ParsedQuery, index: MoodIndex): Facet[] {
-  const oppositeConcepts = uniq(
-    query.negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []),
-  );
   return [
     ...createTopicFacets(query.included, index),
     ...query.referenceFilms.map(film => ({
       scores: scoreSimilarity(film, index),
       weight: REFERENCE_FILM_WEIGHT,
-    })),
-    ...oppositeConcepts.map(concept => ({
-      scores: getConceptScores(index, concept),
-      weight: OPPOSITE_CONCEPT_WEIGHT,
     })),
   ];
 }

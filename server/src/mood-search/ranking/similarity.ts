@@ -3,6 +3,7 @@ import { intersection, orderBy, sumBy } from 'lodash-es';
 import { addScore, createFilmScores, getScore, type FilmScores } from '../indexing/film-scores.js';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
+import { isToneTag } from '../indexing/tone-tags.js';
 import type { Concept } from '../lexicon/concept.js';
 
 const COMPARED_CONCEPT_COUNT = 15;
@@ -41,7 +42,7 @@ function scoreSharedKeywords(
   { films, textIndex }: MoodIndex,
 ): FilmScores {
   const idfTotals = new Float32Array(films.length);
-  for (const key of referenceFilm.keywordKeys) {
+  for (const key of referenceFilm.keywordKeys.filter(key => !isToneTag(key))) {
     const matches = textIndex.findMatches(key);
     const idf = Math.log(films.length / matches.length);
     for (const { film, evidence } of matches) {

@@ -3,7 +3,7 @@ import { compact, uniq, uniqBy, zip } from 'lodash-es';
 import { containsPhrase, type IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
 import type { Concept } from '../lexicon/concept.js';
-import { findLexiconEntry, findOppositeConcept } from '../lexicon/lookup.js';
+import { getAssociations } from '../lexicon/lookup.js';
 import type { ParsedQuery } from '../parser/parse-query.js';
 import { getMainConcepts } from '../ranking/similarity.js';
 import { isStopWord } from '../text/stop-words.js';
@@ -27,18 +27,21 @@ function getKeywordKeys(concepts: Concept[]): string[] {
 
 /** For each facet of `query`, lists the keywords that would explain a match, best first. */
 export function listEvidenceKeys(query: ParsedQuery, index: MoodIndex): string[][] {
-  const { included, negated, referenceFilms } = query;
+  const { included, referenceFilms } = query;
   return [
     ...uniq(included.concepts).map(concept => getKeywordKeys([concept])),
     ...included.terms.map(term => [
       term,
-      ...getKeywordKeys(findLexiconEntry(term)?.keywords ?? []),
+      ...getKeywordKeys(
+        getAssociations(term)
+          .slice(0, 2)
+          .map(({ concept }) => concept),
+      ),
     ]),
     ...referenceFilms.map(film => [
       ...film.keywordKeys,
       ...getKeywordKeys(getMainConcepts(film, index)),
     ]),
-    getKeywordKeys(compact(negated.concepts.map(findOppositeConcept))),
   ];
 }
 

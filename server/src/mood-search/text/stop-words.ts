@@ -15,7 +15,7 @@ const FUNCTION_WORDS = list`about, above, across, after, again, against, all, al
   which, while, who, whole, whom, whose, why, will, with, within, would, yet, yourself`;
 
 /** Words that frame a request without describing the film. */
-const REQUEST_WORDS = list`absolutely, actually, amazing, awesome, best, better, big, bit, came,
+const REQUEST_WORDS = list`absolutely, actually, amazing, awesome, based, best, better, big, bit, came,
   character, cinema, come, completely, crave, day, decent, end, evening, extremely, fancy, feature,
   feel, film, find, flick, full, genre, genuinely, get, give, go, goes, gone, good, got, great,
   happen, hello, hey, hi, ideally, incredibly, involve, keep, kind, kinda, know, leave, like, little,

@@ -8,20 +8,24 @@ import { toAmericanSpelling } from './spelling.js';
 export const CLAUSE_SEPARATOR = ',';
 
 /** Left out of phrase keys, so "edge of my seat" and "edge of your seat" are one phrase. */
-const IGNORED_WORDS = new Set(list`a, an, the, my, your, his, her, their, our, me, you, us`);
+const IGNORED_WORDS = new Set(
+  list`a, an, the, my, your, his, her, their, our, me, you, us, very, really`,
+);
 
-/** The stemmer would merge each of these with an unrelated word: "anime" with "animal". */
-const UNSTEMMED_WORDS = new Set(list`anime, animated, animation, university, universal, musical,
-  training, boxing, racing, moving, loving, lovely, communism, community, communication, illness,
-  wedding, alcoholic, alcoholism, alienation, alienated, generation, organized, organization,
-  biting, gripping, touching, chilling, witness, kindness, hopeful, playful, powerful, thoughtful,
-  soulful, colorful, wonderful, meaningful, restful, stressful, humane, humanity, experience,
-  experimental, missing, crushing, sweeping, stirring, draining, haunting, twisted, engineer,
-  engineering, aging, emotional, imaginative, inventive, positive, relatives, politics, political,
-  officer, officers, marines, natural, naturally, authority, authorities, hospitality, immersive,
-  customs, designer, dreadful, awful, cheerful, useful, informative, informant, evolution,
-  sickness, raining, planning, fishing, skiing, lighter, lighting, lightly, easily, partly,
-  seriously, personality, dedication, celebrity, celebration, conservation, conversation`);
+/**
+ * A word with one of these suffixes only loses its plural, because its root often means something
+ * else: "terrorism", "university", "animation", "musical".
+ */
+const DERIVED_WORD_PATTERN =
+  /^(\w{3,}(?:ism|ness|ity|ful|able|[st]ive|ic|al|ment|[st]ion|ence))s?$/;
+
+/** Other words that the stemmer would merge with an unrelated one: "boxing" with "box". */
+const UNSTEMMED_WORDS = new Set(list`affecting, aging, alienated, amusing, angeles, animated, anime,
+  belonging, biting, boxing, challenging, chilling, crushing, decadent, depressing, devastating,
+  draining, exciting, expecting, gaming, gifted, gripping, grounded, gunfighter, haunting, heroine,
+  hooked, humane, lonely, longing, lovely, loving, marines, missing, moving, outsider, painterly,
+  parenting, philosopher, photographer, prisoner, racing, stirring, stoned, sweeping, touching,
+  training, tripping, twisted, wedding, widower, witnessed, witnesses, witnessing, wronged`);
 
 /**
  * Lower-cases `text`, removes accents, apostrophes and symbols, and separates the remaining words
@@ -49,7 +53,10 @@ export function isIgnoredWord(word: string): boolean {
 export function stemWord(word: string): string {
   const spelling = toAmericanSpelling(word);
   // The stemmer uses the digit 3 as an internal marker, and would turn "1930s" into "19y0s".
-  return UNSTEMMED_WORDS.has(spelling) || /\d/.test(spelling) ? spelling : stem(spelling);
+  if (UNSTEMMED_WORDS.has(spelling) || /\d/.test(spelling)) {
+    return spelling;
+  }
+  return DERIVED_WORD_PATTERN.exec(spelling)?.[1] ?? stem(spelling);
 }
 
 /** The form in which phrases are compared: "The Haunted Houses" has the key "haunt hous". */

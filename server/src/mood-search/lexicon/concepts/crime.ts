@@ -33,8 +33,7 @@ export const CRIME: Concept[] = [
   },
   {
     id: 'street-gangs',
-    phrases: list`gang, street gang, the hood, ghetto, inner city, the projects, favela, turf war,
-      rough neighborhood`,
+    phrases: list`gang, street gang, ghetto, inner city, favela, turf war, rough neighborhood`,
     keywords: list`gang, street gang, ghetto, inner city, gang violence, gang war, youth gang,
       gang member`,
     relatedKeywords: list`slum, drug dealer, juvenile delinquent, hip hop, street life, poverty`,

@@ -84,8 +84,8 @@ export const HISTORY: Concept[] = [
   },
   {
     id: 'historical',
-    phrases: list`historical, history, the past, another era, another time, long ago, centuries ago,
-      olden days`,
+    phrases: list`historical, history, another era, another time, long ago, centuries ago,
+      olden days, set in the past`,
     keywords: list`historical, history, historical drama, historical fiction, historical figure,
       historical event`,
     relatedKeywords: list`period drama, 18th century, 19th century, 17th century, 16th century,

@@ -7,7 +7,7 @@ export const HUMOR: Concept[] = [
     phrases: list`funny, funnier, funniest, comedy, comedic, comic, hilarious, laugh, laughter,
       laugh out loud, lol, humor, humorous, jokes, giggle, chuckle, belly laugh, crack me up,
       in stitches, side splitting, sides hurt, cry laughing, laugh until i cry, hysterical, amusing,
-      gags, a riot`,
+      gags`,
     keywords: list`funny, comedy, hilarious, humor, slapstick comedy, buddy comedy`,
     relatedKeywords: list`parody, spoof, witty, satire, absurd, amused, farcical, anarchic comedy,
       irreverent, mockumentary`,

@@ -45,7 +45,7 @@ export const PACE_AND_STYLE: Concept[] = [
     phrases: list`fast paced, fast, faster, fast moving, quick paced, pacy, pacey, breakneck,
       nonstop, non stop, frenetic, frantic, kinetic, propulsive, never lets up, never slows down,
       never a dull moment, no dull moments, not boring, nothing boring, full throttle, breathless,
-      bored, brisk, zippy`,
+      brisk, zippy, im bored, so bored, wont bore`,
     keywords: list`fast paced, frenetic, frantic, brisk, race against time, car chase`,
     relatedKeywords: list`chase, real time, on the run, one night, heist, shootout, parkour, urgent,
       exhilarated`,

@@ -4,8 +4,8 @@ import type { Concept } from '../concept.js';
 export const SCIENCE_FICTION: Concept[] = [
   {
     id: 'space',
-    phrases: list`space, outer space, deep space, the stars, among the stars, cosmos, cosmic,
-      astronaut, spaceship, interstellar, intergalactic, galaxy, zero gravity, orbit, other planets,
+    phrases: list`space, outer space, deep space, among the stars, cosmos, cosmic, astronaut,
+      spaceship, interstellar, intergalactic, galaxy, zero gravity, orbit, other planets,
       distant planet, final frontier, leaving earth, far from earth`,
     keywords: list`space, outer space, cosmos, astronaut, spaceship, galaxy, orbit, space travel,
       spacecraft, space station, space mission, space adventure`,

@@ -24,8 +24,8 @@ export const SETTINGS: Concept[] = [
   {
     id: 'survival',
     phrases: list`survival, survive, stay alive, staying alive, fight for life, stranded,
-      against the elements, the elements, man vs nature, man versus nature, against nature,
-      castaway, marooned, will to live, lost in the wild, ordeal, endurance`,
+      against the elements, man vs nature, man versus nature, against nature, castaway, marooned,
+      will to live, lost in the wild, ordeal, endurance`,
     keywords: list`survival, survive, stranded, man vs nature, castaway, struggle for survival,
       fight for survival, lost at sea, deserted island`,
     relatedKeywords: list`wilderness, shipwreck, plane crash, starvation, trapped, rescue,
@@ -44,8 +44,8 @@ export const SETTINGS: Concept[] = [
   },
   {
     id: 'nature',
-    phrases: list`nature, wilderness, the wild, outdoors, great outdoors, natural world, wildlife,
-      back to nature, untamed, planet earth`,
+    phrases: list`nature, wilderness, outdoors, great outdoors, natural world, wildlife,
+      back to nature, untamed, planet earth, in the wild`,
     keywords: list`nature, wilderness, outdoors, wildlife, nature documentary`,
     relatedKeywords: list`forest, mountain, hiking, camping, river, alaska, animals, national park,
       woods, trekking`,

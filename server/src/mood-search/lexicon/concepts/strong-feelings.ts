@@ -78,8 +78,8 @@ export const STRONG_FEELINGS: Concept[] = [
   {
     id: 'disturbing',
     phrases: list`disturbing, messed up, fucked up, screwed up, twisted, shocking, sick and twisted,
-      depraved, hard to watch, upsetting, traumatizing, scar me, uncomfortable, transgressive,
-      perverse, taboo, controversial, stomach churning, deranged`,
+      depraved, hard to watch, upsetting, traumatizing, uncomfortable, transgressive, perverse,
+      taboo, controversial, stomach churning, deranged`,
     keywords: list`disturbing, twisted, shocking, controversial, disturbed, sadism,
       new french extremism, depravity`,
     relatedKeywords: list`torture, cruelty, incest, child abuse, body horror, psychopath,

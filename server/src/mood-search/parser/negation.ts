@@ -1,0 +1,63 @@
+import { list } from '../text/list.js';
+import { isStopWord } from '../text/stop-words.js';
+import { CLAUSE_SEPARATOR, stemWord } from '../text/words.js';
+import { splitPhrases } from './phrases.js';
+
+const NEGATION_STEMS = list`no, not, nothing, none, never, without, neither, nor, less, minus,
+  except, avoid, skip, zero, hate, dont, doesnt, isnt, arent, wont, hardly, barely`.map(stemWord);
+
+const CONTRAST_STEMS = list`but, just, yet, still, only, though, although, instead, rather, more,
+  because`.map(stemWord);
+
+/** These end a negation once it has an object: "no gore, a not too sad film about friendship". */
+const TOPIC_STEMS = list`about, with, for, set, where, that, film, movie, story`.map(stemWord);
+
+/** Reduces other constructions to a negation word or a clause boundary. */
+const REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/\b(anything but|other than|rather than|instead of|(sick|tired|bored|enough) of)\b/g, 'not'],
+  [/\b((cant|cannot) (stand|handle|face|do|take|deal with)|(light|low|easy) on)\b/g, 'not'],
+  [/\b(gore|violence|romance|sex|blood|drama) free\b/g, ', no $1 ,'],
+  [/\bnon (?!stop|linear|fiction|english|binary)(\w+)/g, ', not $1 ,'],
+  [/\bnothing but\b/g, 'only'],
+  // "No gore and a happy ending" has two clauses, whereas "no gore and violence" has one.
+  [/\band (?=(a|an|i|with|some|something|lots|plenty|very|really|set)\b)/g, ', '],
+  // "With his daughter" is about a character, whereas "with my daughter" is about the audience.
+  [/\bwith (?=(his|her|their)\b)/g, 'and '],
+];
+
+export interface QueryPhrase {
+  key: string;
+  isNegated: boolean;
+}
+
+export function isNegationWord(word: string): boolean {
+  return NEGATION_STEMS.includes(stemWord(word));
+}
+
+function markClause(keys: string[]): QueryPhrase[] {
+  const phrases: QueryPhrase[] = [];
+  let isNegated = false;
+  for (const key of keys) {
+    if (NEGATION_STEMS.includes(key)) {
+      isNegated = true;
+    } else if (
+      CONTRAST_STEMS.includes(key) ||
+      (TOPIC_STEMS.includes(key) && phrases.at(-1)?.isNegated)
+    ) {
+      isNegated = false;
+    } else if (!isStopWord(key)) {
+      phrases.push({ key, isNegated });
+    }
+  }
+  return phrases;
+}
+
+/** Returns the content phrases of normalized `text`. A negation lasts to the end of its clause. */
+export function markNegatedPhrases(text: string): QueryPhrase[] {
+  return REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  )
+    .split(CLAUSE_SEPARATOR)
+    .flatMap(clause => markClause(splitPhrases(clause)));
+}
