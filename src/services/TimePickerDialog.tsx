@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
-import { colors, radius, sizes } from '@/styles/theme';
+import { colors, radius, sizes, typography } from '@/styles/theme';
 
 interface TimePickerDialogProps {
   children: ReactNode;
@@ -14,13 +14,23 @@ export function TimePickerDialog({ children, onConfirm, onDismiss }: TimePickerD
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <Dialog.Title>Reminder time</Dialog.Title>
+        <Dialog.Title style={typography.heading}>Reminder time</Dialog.Title>
         <Dialog.Content style={styles.content}>{children}</Dialog.Content>
         <Dialog.Actions>
-          <Button textColor={colors.text} contentStyle={styles.button} onPress={onDismiss}>
+          <Button
+            textColor={colors.text}
+            contentStyle={styles.button}
+            labelStyle={typography.label}
+            onPress={onDismiss}
+          >
             Cancel
           </Button>
-          <Button textColor={colors.accentText} contentStyle={styles.button} onPress={onConfirm}>
+          <Button
+            textColor={colors.accentText}
+            contentStyle={styles.button}
+            labelStyle={typography.label}
+            onPress={onConfirm}
+          >
             Done
           </Button>
         </Dialog.Actions>
@@ -30,7 +40,7 @@ export function TimePickerDialog({ children, onConfirm, onDismiss }: TimePickerD
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.card },
+  dialog: { borderRadius: radius.sheet },
   // The iOS spinner is 320 pt wide, which leaves no room for padding on a small phone.
   content: { alignItems: 'center', paddingHorizontal: 0 },
   button: { minHeight: sizes.touchTarget },
