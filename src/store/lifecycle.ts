@@ -1,0 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Dispatched on launch, and each time the app returns to the foreground. */
+export const activateApp = createAction('lifecycle/activateApp');

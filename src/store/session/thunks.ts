@@ -1,0 +1,89 @@
+import { UNOBSERVED_MUTATION } from '@/api/baseApi';
+import { api } from '@/api/generated';
+
+import { selectCountry } from '../preferences/slice';
+import { selectHasUnsyncedChanges, selectUnsyncedChanges } from '../sync/selectors';
+import type { AsyncAppThunk, RootState } from '../types';
+import { clearUserData, startAccountSession, startGuestSession } from './actions';
+import { retainChanges, selectRetainedChanges } from './retainedChangesSlice';
+import { selectUserId } from './slice';
+
+const { createGuestSession, createSession, deleteSession, deleteUser } = api.endpoints;
+
+function requireCountry(state: RootState): string {
+  const country = selectCountry(state);
+  if (country === null) {
+    throw new Error('preferences.country is null; Welcome must set it before a session starts');
+  }
+  return country;
+}
+
+/** Creates a guest if the phone has no user. The caller holds `syncMutex`. */
+export const ensureSession =
+  (): AsyncAppThunk =>
+  async (dispatch, getState, { services }) => {
+    if (selectUserId(getState()) !== null) {
+      return;
+    }
+    const body = { country: requireCountry(getState()) };
+    const { token, user } = await dispatch(
+      createGuestSession.initiate({ body }, UNOBSERVED_MUTATION),
+    ).unwrap();
+    await services.tokenStorage.setToken(token);
+    dispatch(startGuestSession({ user }));
+  };
+
+export const signInWithCode =
+  (email: string, code: string): AsyncAppThunk =>
+  (dispatch, getState, { services, syncMutex }) =>
+    syncMutex.runExclusive(async () => {
+      const guestId = selectUserId(getState());
+      if (guestId === null) {
+        // The iOS keychain outlives a reinstall. Sending that token would merge another guest.
+        await services.tokenStorage.clearToken();
+      }
+      const body = { email, code, country: requireCountry(getState()) };
+      const { token, user } = await dispatch(
+        createSession.initiate({ body }, UNOBSERVED_MUTATION),
+      ).unwrap();
+      await services.tokenStorage.setToken(token);
+      const retainedChanges = selectRetainedChanges(getState(), user.id);
+      dispatch(startAccountSession({ user, isGuestUpgrade: user.id === guestId, retainedChanges }));
+    });
+
+export const wipeLocalData =
+  (): AsyncAppThunk =>
+  async (dispatch, _getState, { services }) => {
+    // The token goes first, so that responses still in flight are discarded.
+    await services.tokenStorage.clearToken();
+    dispatch(clearUserData());
+  };
+
+/** Signs out on the phone only, keeping unsynced changes for the account's next sign-in. */
+export const endLocalSession =
+  (): AsyncAppThunk =>
+  async (dispatch, getState, { flushStorage }) => {
+    const userId = selectUserId(getState());
+    if (userId !== null && selectHasUnsyncedChanges(getState())) {
+      dispatch(retainChanges({ userId, changes: selectUnsyncedChanges(getState()) }));
+      await flushStorage();
+    }
+    await dispatch(wipeLocalData());
+  };
+
+export const signOutAccount = (): AsyncAppThunk => async dispatch => {
+  // Not unwrapped: signing out also works offline, and the abandoned token then expires.
+  await dispatch(deleteSession.initiate(undefined, UNOBSERVED_MUTATION));
+  await dispatch(endLocalSession());
+};
+
+/** Rejects, having wiped nothing, unless the server confirms the deletion. */
+export const deleteAccount =
+  (): AsyncAppThunk =>
+  (dispatch, getState, { syncMutex }) =>
+    syncMutex.runExclusive(async () => {
+      if (selectUserId(getState()) !== null) {
+        await dispatch(deleteUser.initiate(undefined, UNOBSERVED_MUTATION)).unwrap();
+      }
+      await dispatch(wipeLocalData());
+    });
