@@ -1,0 +1,11 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, radius } from '@/styles/theme';
+
+export function Card({ style, ...props }: ViewProps) {
+  return <View {...props} style={[styles.card, style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+});

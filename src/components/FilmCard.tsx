@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import tw from 'twrnc';
+
+import type { FilmSummary } from '@/api/generated';
+import { useLineLimit } from '@/hooks/useLineLimit';
+import { useServiceLabel } from '@/hooks/useServiceLabel';
+import { colors, radius, spacing } from '@/styles/theme';
+import { formatFilmLabel, formatRating, formatYearAndRuntime } from '@/utils/filmText';
+
+import { Badge } from './Badge';
+import { Poster } from './Poster';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface FilmCardProps {
+  film: FilmSummary;
+  onPress: () => void;
+  /** By default the poster takes the height that the card is given. */
+  posterStyle?: StyleProp<ViewStyle>;
+  /** Shown at the end of the caption. It is outside the card's button, so it can be one itself. */
+  accessory?: ReactNode;
+}
+
+export function FilmCard({ film, onPress, posterStyle, accessory }: FilmCardProps) {
+  const serviceLabel = useServiceLabel(film.tmdbId);
+  const titleLineLimit = useLineLimit(2);
+  const filmLabel = formatFilmLabel(film);
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={serviceLabel ? `${filmLabel}, ${serviceLabel.text}` : filmLabel}
+        onPress={onPress}
+        style={tw`grow`}
+      >
+        <Poster film={film} style={[styles.poster, posterStyle]}>
+          <Badge
+            icon="star"
+            color="rating"
+            label={formatRating(film.voteAverage)}
+            style={tw`self-end`}
+          />
+          {serviceLabel && (
+            <Badge
+              icon={serviceLabel.isOwnService ? 'check' : undefined}
+              color={serviceLabel.isOwnService ? 'success' : 'text'}
+              label={serviceLabel.text}
+              style={tw`self-start`}
+            />
+          )}
+        </Poster>
+        <View style={[styles.caption, accessory !== undefined && styles.captionWithAccessory]}>
+          <Text variant="label" numberOfLines={titleLineLimit}>
+            {film.title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {formatYearAndRuntime(film)}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.accessory}>{accessory}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  poster: { flexGrow: 1, minHeight: 84, justifyContent: 'space-between' },
+  caption: { gap: 1, paddingHorizontal: 10, paddingVertical: spacing.sm },
+  captionWithAccessory: { paddingRight: spacing.xxl },
+  accessory: { position: 'absolute', right: 0, bottom: spacing.xs, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { FilmSummary } from '@/api/generated';
+import { useConfig } from '@/services/context';
+import { colors, MOTION_DURATION_MS, spacing } from '@/styles/theme';
+import { getPosterUrl } from '@/utils/posterUrl';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface PosterProps {
+  film: FilmSummary;
+  /** A thumbnail is too small for the title, which its row shows anyway. */
+  isThumbnail?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Badges, drawn over the image. */
+  children?: ReactNode;
+}
+
+/** The image covers a title card, which therefore shows when it is missing, loading or failed. */
+export function Poster({ film, isThumbnail = false, style, children }: PosterProps) {
+  const { imageBaseUrl } = useConfig();
+  return (
+    <View style={[styles.poster, style]}>
+      <View style={[StyleSheet.absoluteFill, styles.titleCard]} aria-hidden>
+        <Icon name="filmstrip" color="secondaryText" />
+        {!isThumbnail && (
+          <Text
+            variant="numeral"
+            color="secondaryText"
+            isCentered
+            numberOfLines={3}
+            allowFontScaling={false}
+          >
+            {film.title}
+          </Text>
+        )}
+      </View>
+      {film.posterPath !== null && (
+        <Image
+          source={getPosterUrl(imageBaseUrl, film.posterPath)}
+          cachePolicy="memory-disk"
+          // A card shorter than 2:3 crops the credits at the bottom rather than the faces.
+          contentPosition={{ top: '25%', left: '50%' }}
+          transition={MOTION_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { overflow: 'hidden', backgroundColor: colors.control },
+  titleCard: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+});
