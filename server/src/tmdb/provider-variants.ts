@@ -19,6 +19,9 @@ const SERVICES = [
   { id: 2285, name: 'JustWatch TV', variantIds: [2785, 2791] },
 ];
 
+const CHANNEL_NAME_PATTERN = /(Amazon|Apple TV|Roku Premium) Channel/i;
+const CHANNEL_PRIORITY_OFFSET = 10_000;
+
 const SERVICE_BY_PROVIDER_ID = new Map(
   SERVICES.flatMap(({ id, name, variantIds }) =>
     [id, ...variantIds].map(providerId => [providerId, { id, name }]),
@@ -29,4 +32,9 @@ const SERVICE_BY_PROVIDER_ID = new Map(
 export function getCanonicalProvider(provider: { provider_id: number; provider_name: string }) {
   const service = SERVICE_BY_PROVIDER_ID.get(provider.provider_id);
   return service ?? { id: provider.provider_id, name: provider.provider_name.trim() };
+}
+
+/** Ranks channels last. TMDB ranks many of them above the service that they resell. */
+export function adjustDisplayPriority(providerName: string, displayPriority: number): number {
+  return displayPriority + (CHANNEL_NAME_PATTERN.test(providerName) ? CHANNEL_PRIORITY_OFFSET : 0);
 }

@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'lodash-es';
 import { z } from 'zod';
 
-import { getCanonicalProvider } from './provider-variants.js';
+import { adjustDisplayPriority, getCanonicalProvider } from './provider-variants.js';
 import type { CountryOffers, CountryProvider } from './types.js';
 
 const providerSchema = z.object({ provider_id: z.int32(), provider_name: z.string() });
@@ -24,7 +24,10 @@ export function buildWatchLink(tmdbId: number, country: string): string {
 }
 
 function mergeVariants(offers: z.infer<typeof offersSchema>) {
-  return uniqBy(sortBy(offers, 'display_priority').map(getCanonicalProvider), 'name');
+  const sortedOffers = sortBy(offers, offer =>
+    adjustDisplayPriority(offer.provider_name, offer.display_priority),
+  );
+  return uniqBy(sortedOffers.map(getCanonicalProvider), 'name');
 }
 
 function mapCountryOffers(
@@ -59,7 +62,7 @@ export const providersResponseSchema = z
       Object.entries(provider.display_priorities).map(([country, displayPriority]) => ({
         ...getCanonicalProvider(provider),
         country,
-        displayPriority,
+        displayPriority: adjustDisplayPriority(provider.provider_name, displayPriority),
       })),
     );
     // Sorting first gives a service the priority of its most popular plan.

@@ -39,6 +39,14 @@ describe("a film's offers", () => {
     expect(offers?.streamProviderIds).toEqual([1825]);
   });
 
+  it('lists a service before its channels', () => {
+    const offers = parseOffers({
+      flatrate: [buildOffer(1825, 'HBO Max Amazon Channel', 1), buildOffer(1899, 'HBO Max', 2)],
+    });
+
+    expect(offers?.stream).toEqual(['HBO Max', 'HBO Max Amazon Channel']);
+  });
+
   it('rejects a link that is not HTTPS', () => {
     expect(() => parseOffers({ link: 'tel:123' })).toThrow('link');
   });
