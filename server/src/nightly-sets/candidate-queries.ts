@@ -1,8 +1,14 @@
-import { executeStatement, queryRow, queryRows, type Database } from '../db/query.js';
+import { executeStatement, queryRow, type Database } from '../db/query.js';
 import { MIN_VOTE_COUNT } from '../films/constants.js';
 import type { Theme } from '../themes/theme.js';
 import type { Preferences } from './preferences.js';
 import type { Candidate } from './select-films.js';
+
+// TMDB lists shorts and television specials as films.
+const MIN_RUNTIME_MINUTES = 60;
+
+// A theme without genres matches the whole catalog.
+const MAX_FALLBACK_FILM_COUNT = 1_000;
 
 // $1 is the user's country and $2 the user's provider ids.
 const SELECT_OFFERABLE_FILMS = `
@@ -12,14 +18,25 @@ const SELECT_OFFERABLE_FILMS = `
            WHERE film_id = tmdb_id AND country = $1 AND stream_provider_ids && $2
          ) AS "isOnUserServices"
   FROM films
-  WHERE is_offerable AND poster_path IS NOT NULL AND vote_count >= ${MIN_VOTE_COUNT}`;
+  WHERE is_offerable AND poster_path IS NOT NULL AND vote_count >= ${MIN_VOTE_COUNT}
+    AND (runtime IS NULL OR runtime >= ${MIN_RUNTIME_MINUTES})`;
+
+/** Transfers the rows as one JSON value, which parses much faster than pg's array format. */
+async function queryCandidates(db: Database, sql: string, values: unknown[]): Promise<Candidate[]> {
+  const { candidates } = await queryRow<{ candidates: Candidate[] | null }>(
+    db,
+    `SELECT json_agg(candidate) AS candidates FROM (${sql}) AS candidate`,
+    values,
+  );
+  return candidates ?? [];
+}
 
 export function findThemeCandidates(
   db: Database,
   theme: Theme,
   { country, subscribedProviderIds }: Preferences,
 ): Promise<Candidate[]> {
-  return queryRows<Candidate>(
+  return queryCandidates(
     db,
     `${SELECT_OFFERABLE_FILMS}
        AND tmdb_id = ANY(ARRAY(SELECT film_id FROM theme_candidates WHERE theme_id = $3))`,
@@ -36,14 +53,15 @@ export function findFallbackFilms(
   { id: themeId, discoverParams }: Theme,
   { country, subscribedProviderIds }: Preferences,
 ): Promise<Candidate[]> {
-  return queryRows<Candidate>(
+  return queryCandidates(
     db,
     `${SELECT_OFFERABLE_FILMS}
        AND tmdb_id NOT IN (SELECT film_id FROM theme_candidates WHERE theme_id = $3)
        AND genre_ids @> $4 AND NOT genre_ids && $5
      ORDER BY (int4range($6, $7, '[]') @> year) IS TRUE DESC,
               (original_language = $8) IS TRUE DESC,
-              vote_count DESC, tmdb_id`,
+              vote_count DESC, tmdb_id
+     LIMIT ${MAX_FALLBACK_FILM_COUNT}`,
     [
       country,
       subscribedProviderIds,

@@ -1,5 +1,4 @@
 import { range } from 'lodash-es';
-import { DateTime } from 'luxon';
 
 // Zones span UTC-12 to UTC+14, and a dateKey lasts until 17:00 on the next local day.
 const MAX_DAYS_BEFORE_UTC_DATE = 2;
@@ -8,10 +7,11 @@ const MAX_DAYS_AFTER_UTC_DATE = 1;
 // A device can stay offline for as long as its session lasts.
 const MAX_UPLOAD_AGE_DAYS = 180;
 
-const UNIX_EPOCH = DateTime.fromMillis(0, { zone: 'utc' });
+// Exact here, because Date.parse reads a dateKey as UTC, which has no DST.
+const DAY_MS = 24 * 60 * 60 * 1_000;
 
 function getUtcDateKey(now: Date, dayOffset: number): string {
-  return DateTime.fromJSDate(now, { zone: 'utc' }).plus({ days: dayOffset }).toFormat('yyyy-MM-dd');
+  return new Date(now.getTime() + dayOffset * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the dateKeys that can be current in some time zone at `now`, oldest first. */
@@ -29,5 +29,5 @@ export function isUploadableDateKey(dateKey: string, now: Date): boolean {
 }
 
 export function countDaysSinceEpoch(dateKey: string): number {
-  return DateTime.fromISO(dateKey, { zone: 'utc' }).diff(UNIX_EPOCH).as('days');
+  return Date.parse(dateKey) / DAY_MS;
 }

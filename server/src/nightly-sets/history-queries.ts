@@ -30,23 +30,23 @@ export function findSelectionHistory(
        FROM nightly_sets WHERE user_id = $1 AND date_key <> $2
      )
      SELECT
-       ARRAY(
+       to_json(ARRAY(
          -- A watched film counts as seen, also after it is deleted from the saved list.
          SELECT film_id FROM saved_films WHERE user_id = $1 AND (deleted_at IS NULL OR watched)
          UNION ALL
          SELECT film_id FROM seen_films WHERE user_id = $1 AND deleted_at IS NULL
-       ) AS "excludedFilmIds",
-       ARRAY(
+       )) AS "excludedFilmIds",
+       to_json(ARRAY(
          SELECT unnest(film_ids) FROM other_sets
          WHERE date_key >= $2 - ${REPEAT_WINDOW_DAYS} ORDER BY date_key
-       ) AS "recentFilmIds",
-       ARRAY(
+       )) AS "recentFilmIds",
+       to_json(ARRAY(
          SELECT DISTINCT unnest(genre_ids) FROM films
          WHERE tmdb_id = ANY(ARRAY(SELECT winner_film_id FROM other_sets))
-       ) AS "winnerGenreIds",
-       ARRAY(
+       )) AS "winnerGenreIds",
+       to_json(ARRAY(
          SELECT theme_id FROM other_sets WHERE date_key IN ($2 - 1, $2 + 1)
-       ) AS "adjacentThemeIds"`,
+       )) AS "adjacentThemeIds"`,
     [userId, dateKey],
   );
 }

@@ -55,10 +55,17 @@ describe('film data', () => {
     ['without a poster', { posterPath: null }],
     ['that is not offerable', { isOfferable: false }],
     ['with fewer than 200 votes', { voteCount: 199 }],
+    ['shorter than 60 minutes', { runtime: 59 }],
   ])('excludes a film %s', async (_name, overrides) => {
     await insertCandidates(server.pool, TONIGHT, 1, overrides);
 
     expect(await getOfferedIds()).toEqual(new Set(candidateIds));
+  });
+
+  it('offers a film whose runtime is unknown', async () => {
+    const filmIds = await insertCandidates(server.pool, TONIGHT, 1, { runtime: null });
+
+    expect(await getOfferedIds()).toEqual(new Set([...candidateIds, ...filmIds]));
   });
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { Database } from '../../src/db/query.js';
+import { replaceOffers } from '../../src/films/provider-queries.js';
 import {
   nightlySetSchema,
   type NightlySet,
@@ -8,9 +9,9 @@ import {
 } from '../../src/nightly-sets/schemas.js';
 import { listThemesFrom } from '../../src/nightly-sets/theme-rotation.js';
 import type { Theme } from '../../src/themes/theme.js';
-import type { FilmDetails } from '../../src/tmdb/types.js';
+import type { CountryOffers, FilmDetails } from '../../src/tmdb/types.js';
 import { TEST_START_TIME } from './clock.js';
-import { insertTestFilms } from './films.js';
+import { buildTestOffers, insertTestFilms } from './films.js';
 import type { TestUser } from './users.js';
 
 export const TONIGHT = '2027-01-08';
@@ -34,6 +35,19 @@ export async function insertCandidates(
     getScheduledTheme(dateKey).id,
     filmIds,
   ]);
+  return filmIds;
+}
+
+/** Adds candidates for TONIGHT that are on Netflix in the US, unless `offers` says otherwise. */
+export async function insertStreamingCandidates(
+  db: Database,
+  filmCount: number,
+  offers: Partial<CountryOffers> = {},
+): Promise<number[]> {
+  const filmIds = await insertCandidates(db, TONIGHT, filmCount);
+  for (const filmId of filmIds) {
+    await replaceOffers(db, filmId, [buildTestOffers(offers)], new Date(TEST_START_TIME));
+  }
   return filmIds;
 }
 
@@ -81,6 +95,10 @@ export function buildSpotlightGame(correctCount: number): Progress['spotlightRou
 export async function getSet(user: TestUser, dateKey = TONIGHT): Promise<NightlySet> {
   const response = await user.api.put(`/v1/nightly-sets/${dateKey}`).expect(200);
   return nightlySetSchema.parse(response.body);
+}
+
+export async function getSetFilmIds(user: TestUser): Promise<Set<number>> {
+  return new Set((await getSet(user)).filmIds);
 }
 
 export async function sendProgress(
