@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import tw from 'twrnc';
 
-import { type ColorName, colors, radius, spacing } from '@/styles/theme';
+import { type ColorName, colors, radius } from '@/styles/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    margin: spacing.sm,
     paddingHorizontal: 6,
     paddingVertical: 3,
     borderRadius: radius.badge,

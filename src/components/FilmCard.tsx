@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import tw from 'twrnc';
 
 import type { FilmSummary } from '@/api/generated';
@@ -16,15 +16,22 @@ import { Touchable } from './Touchable';
 interface FilmCardProps {
   film: FilmSummary;
   onPress: () => void;
-  /** By default the poster takes the height that the card is given. */
-  posterStyle?: StyleProp<ViewStyle>;
+  /** By default the poster takes the card's free height. */
+  posterHeight?: number;
+  titleLineCount?: number;
   /** Shown at the end of the caption. It is outside the card's button, so it can be one itself. */
   accessory?: ReactNode;
 }
 
-export function FilmCard({ film, onPress, posterStyle, accessory }: FilmCardProps) {
+export function FilmCard({
+  film,
+  onPress,
+  posterHeight,
+  titleLineCount = 1,
+  accessory,
+}: FilmCardProps) {
   const serviceLabel = useServiceLabel(film.tmdbId);
-  const titleLineLimit = useLineLimit(2);
+  const titleLineLimit = useLineLimit(titleLineCount);
   const filmLabel = formatFilmLabel(film);
   return (
     <View style={styles.card}>
@@ -33,21 +40,20 @@ export function FilmCard({ film, onPress, posterStyle, accessory }: FilmCardProp
         onPress={onPress}
         style={tw`grow`}
       >
-        <Poster film={film} style={[styles.poster, posterStyle]}>
-          <Badge
-            icon="star"
-            color="rating"
-            label={formatRating(film.voteAverage)}
-            style={tw`self-end`}
-          />
-          {serviceLabel && (
-            <Badge
-              icon={serviceLabel.isOwnService ? 'check' : undefined}
-              color={serviceLabel.isOwnService ? 'success' : 'text'}
-              label={serviceLabel.text}
-              style={tw`self-start`}
-            />
-          )}
+        <Poster
+          film={film}
+          style={posterHeight === undefined ? styles.flexiblePoster : { height: posterHeight }}
+        >
+          <View style={styles.badges}>
+            <Badge icon="star" color="rating" label={formatRating(film.voteAverage)} />
+            {serviceLabel && (
+              <Badge
+                color={serviceLabel.isOwnService ? 'success' : 'text'}
+                label={serviceLabel.text}
+                style={tw`shrink`}
+              />
+            )}
+          </View>
         </Poster>
         <View style={[styles.caption, accessory !== undefined && styles.captionWithAccessory]}>
           <Text variant="label" numberOfLines={titleLineLimit}>
@@ -70,8 +76,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  poster: { flexGrow: 1, minHeight: 84, justifyContent: 'space-between' },
+  flexiblePoster: { flexGrow: 1, minHeight: 96 },
+  badges: {
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: 6,
+  },
   caption: { gap: 1, paddingHorizontal: 10, paddingVertical: spacing.sm },
-  captionWithAccessory: { paddingRight: spacing.xxl },
+  captionWithAccessory: { paddingRight: spacing.xl },
   accessory: { position: 'absolute', right: 0, bottom: spacing.xs, pointerEvents: 'box-none' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/styles/theme';
 
@@ -22,12 +22,20 @@ export function Notice({ icon, message, children }: NoticeProps) {
       <Text variant="detail" style={styles.message}>
         {message}
       </Text>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
-  message: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: 10 },
+  // Under large text the actions wrap below the message instead of narrowing it.
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  message: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm, paddingVertical: 10 },
 });

@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { FilmSummary } from '@/api/generated';
+import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { useConfig } from '@/services/context';
 import { colors, MOTION_DURATION_MS, spacing } from '@/styles/theme';
 import { getPosterUrl } from '@/utils/posterUrl';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+// A short phone's grid shows only half of each poster, and the upper half holds the faces.
+const UPPER_CROP_POSITION = { top: '15%', left: '50%' } as const;
 
 interface PosterProps {
   film: FilmSummary;
@@ -22,6 +26,7 @@ interface PosterProps {
 /** The image covers a title card, which therefore shows when it is missing, loading or failed. */
 export function Poster({ film, isThumbnail = false, style, children }: PosterProps) {
   const { imageBaseUrl } = useConfig();
+  const isCompact = useIsCompactScreen();
   return (
     <View style={[styles.poster, style]}>
       <View style={[StyleSheet.absoluteFill, styles.titleCard]} aria-hidden>
@@ -42,8 +47,7 @@ export function Poster({ film, isThumbnail = false, style, children }: PosterPro
         <Image
           source={getPosterUrl(imageBaseUrl, film.posterPath)}
           cachePolicy="memory-disk"
-          // A card shorter than 2:3 crops the credits at the bottom rather than the faces.
-          contentPosition={{ top: '25%', left: '50%' }}
+          contentPosition={isCompact ? UPPER_CROP_POSITION : 'center'}
           transition={MOTION_DURATION_MS}
           style={StyleSheet.absoluteFill}
         />

@@ -8,4 +8,6 @@ export const fontAssets = {
   [fonts.display]: BebasNeue_400Regular,
   [fonts.regular]: DMSans_400Regular,
   [fonts.bold]: DMSans_700Bold,
+  // The icon package would otherwise load it on first use, leaving the first frame's icons blank.
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 };

@@ -34,7 +34,7 @@ export function Entrant({ film, chosenFilmId, posterHeight, onPress }: EntrantPr
   }));
   return (
     <Animated.View style={[styles.entrant, animatedStyle]}>
-      <FilmCard film={film} posterStyle={{ minHeight: posterHeight }} onPress={onPress} />
+      <FilmCard film={film} posterHeight={posterHeight} titleLineCount={3} onPress={onPress} />
     </Animated.View>
   );
 }

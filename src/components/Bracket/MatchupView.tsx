@@ -16,7 +16,7 @@ const DIVIDER_SIZE = 44;
 
 function Synopsis({ tmdbId }: { tmdbId: number }) {
   const { film } = useFilm(tmdbId);
-  const lineLimit = useLineLimit(useIsCompactScreen() ? 3 : 5);
+  const lineLimit = useLineLimit(useIsCompactScreen() ? 4 : 6);
   return (
     <Text variant="detail" color="secondaryText" numberOfLines={lineLimit} style={tw`flex-1 px-1`}>
       {film?.overview}

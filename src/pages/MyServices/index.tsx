@@ -34,7 +34,7 @@ export function MyServicesPage({ navigation }: PageProps<'MyServices'>) {
       footer={<Button label="Done" onPress={() => navigation.goBack()} />}
     >
       <Text color="secondaryText" style={styles.section}>
-        Your nightly four come from these services first.
+        Your nightly four come from these first.
       </Text>
       {providers && <ServiceList providers={providers} />}
       {!providers && isError && (

@@ -64,7 +64,11 @@ export function SpotlightSummary({ nightlySet, answers, onPlayAgain }: Spotlight
             return (
               film && (
                 <Poster key={film.tmdbId} film={film} style={styles.poster}>
-                  <Badge label={`+${points}`} color={points > 0 ? 'success' : 'text'} />
+                  <Badge
+                    label={`+${points}`}
+                    color={points > 0 ? 'success' : 'text'}
+                    style={styles.points}
+                  />
                 </Poster>
               )
             );
@@ -79,9 +83,9 @@ export function SpotlightSummary({ nightlySet, answers, onPlayAgain }: Spotlight
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   posters: { flexDirection: 'row', alignSelf: 'stretch', gap: spacing.md },
+  points: { alignSelf: 'flex-end', margin: spacing.sm },
   poster: {
     flex: 1,
-    alignItems: 'flex-end',
     aspectRatio: POSTER_ASPECT_RATIO,
     borderRadius: radius.card,
   },

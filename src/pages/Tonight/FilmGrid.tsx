@@ -25,7 +25,6 @@ export function FilmGrid({ children }: { children: ReactElement[] }) {
 }
 
 const styles = StyleSheet.create({
-  // `minHeight` fits a two-line title, so both rows grow from the same base and end up equal.
-  row: { flexGrow: 1, minHeight: 156, flexDirection: 'row', gap: spacing.md },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
   cell: { flex: 1 },
 });

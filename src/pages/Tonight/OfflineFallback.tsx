@@ -24,7 +24,7 @@ export function OfflineFallback({ previousSet, onRetry }: OfflineFallbackProps) 
         title={theme.title}
         blurb={winner ? `You picked ${winner.title}.` : 'You missed this night.'}
       />
-      <OfflineNotice message="You're offline, so these are your last four." onRetry={onRetry} />
+      <OfflineNotice message="You're offline. Here are your last four." onRetry={onRetry} />
       <FilmGrid>
         {films.map(film => (
           <FilmCard

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import tw from 'twrnc';
 
 import type { Film } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -59,6 +60,7 @@ export function OpenSet({ nightlySet }: { nightlySet: NightlySetView }) {
                 color="secondaryText"
                 size={22}
                 onPress={() => setMenuFilm(film)}
+                style={tw`items-end pr-1`}
               />
             }
           />

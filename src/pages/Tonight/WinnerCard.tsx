@@ -17,6 +17,7 @@ export function WinnerCard({ winner, onPress }: { winner: Film; onPress: () => v
       <View style={[styles.card, { width }]}>
         <FilmCard
           film={winner}
+          titleLineCount={2}
           onPress={onPress}
           accessory={
             <View style={styles.chevron}>
@@ -32,5 +33,5 @@ export function WinnerCard({ winner, onPress }: { winner: Film; onPress: () => v
 const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: 280, alignItems: 'center' },
   card: { flexGrow: 1, minWidth: '52%', maxWidth: '100%' },
-  chevron: { padding: spacing.md, pointerEvents: 'none' },
+  chevron: { paddingVertical: spacing.md, paddingRight: spacing.xs, pointerEvents: 'none' },
 });
