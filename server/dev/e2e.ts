@@ -1,15 +1,13 @@
 // The server for end-to-end tests: a fresh database, a fixed start time, and all data loaded
 // before it listens.
 import type { Clock } from '../src/clock.js';
-import { refreshCatalog } from '../src/jobs/catalog.js';
-import { refreshThemeCandidates } from '../src/jobs/theme-candidates.js';
 import { runServerProcess } from '../src/server-process.js';
 import { startServer } from '../src/server.js';
 import { dropDatabase, prepareDatabase } from './database.js';
 import { createDevApp } from './dev-app.js';
 import { createDevDependencies } from './dev-dependencies.js';
 import { loadDevEnvironment } from './environment.js';
-import { startFakeFilmSource } from './film-source.js';
+import { loadAllFilmData, startFakeFilmSource } from './film-source.js';
 
 // 18:00 in New York.
 const START_TIME_MS = Date.parse('2027-01-08T23:00:00Z');
@@ -22,9 +20,7 @@ await runServerProcess(async () => {
   const databaseUrl = await prepareDatabase(databaseName);
   const { tmdbClient, posterRouter } = await startFakeFilmSource(DEV_CATALOG_DIRECTORY);
   const { dependencies, inbox } = await createDevDependencies(databaseUrl, tmdbClient, clock);
-  await refreshThemeCandidates(dependencies);
-  await refreshCatalog(dependencies);
-  await dependencies.moodIndex.refresh();
+  await loadAllFilmData(dependencies);
 
   const server = await startServer(dependencies, {
     app: createDevApp(dependencies, posterRouter, inbox),

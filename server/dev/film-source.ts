@@ -3,6 +3,9 @@ import { resolve } from 'node:path';
 
 import { Router } from 'express';
 
+import type { Dependencies } from '../src/dependencies.js';
+import { refreshCatalog } from '../src/jobs/catalog.js';
+import { refreshThemeCandidates } from '../src/jobs/theme-candidates.js';
 import { createTmdbClient, type TmdbClient } from '../src/tmdb/client.js';
 import { loadCatalog } from './catalog/load-catalog.js';
 import { FAKE_TMDB_TOKEN, startFakeTmdbServer } from './fake-tmdb/server.js';
@@ -41,6 +44,12 @@ export async function startFakeFilmSource(catalogDirectory?: string): Promise<Fi
     }),
     posterRouter: createPosterRouter(catalog),
   };
+}
+
+export async function loadAllFilmData(dependencies: Dependencies): Promise<void> {
+  await refreshThemeCandidates(dependencies);
+  await refreshCatalog(dependencies);
+  await dependencies.moodIndex.refresh();
 }
 
 function hashDirectoryPath(directory: string): string {

@@ -51,14 +51,12 @@ export async function verifySignInCode(
 ): Promise<void> {
   const emailHash = hashEmail(signInSecret, email);
   const storedCode = await incrementAttemptCount(pool, emailHash);
-  const remainingMs = storedCode ? Date.parse(storedCode.expiresAt) - clock.now().getTime() : 0;
-  if (!storedCode || remainingMs <= 0) {
+  if (!storedCode || new Date(storedCode.expiresAt) <= clock.now()) {
     throw createExpiredCodeError();
   }
   if (storedCode.attemptCount > MAX_ATTEMPTS_PER_CODE) {
-    throw new ApiError('too_many_attempts', `a code allows ${MAX_ATTEMPTS_PER_CODE} attempts`, {
-      retryAfterSeconds: remainingMs / 1000,
-    });
+    // No Retry-After, because a new code works at once.
+    throw new ApiError('too_many_attempts', `a code allows ${MAX_ATTEMPTS_PER_CODE} attempts`);
   }
   await consumeRateLimit(pool, FAILURES_PER_EMAIL, emailHash);
   if (storedCode.codeHash !== hashCode(signInSecret, email, code)) {

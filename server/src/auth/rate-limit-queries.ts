@@ -3,14 +3,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rethrowDatabaseError } from '../db/errors.js';
 import { executeStatement, type Database } from '../db/query.js';
 import { ApiError } from '../http/errors.js';
-
-/** A fixed-window limit. Its counters are in PostgreSQL, so it holds across server instances. */
-export interface RateLimit {
-  name: string;
-  maxCount: number;
-  windowSeconds: number;
-  errorCode: 'rate_limited' | 'too_many_attempts';
-}
+import type { RateLimit } from './rate-limits.js';
 
 /** Atomically counts one use by `key`, and throws a 429 when that exceeds the limit. */
 export async function consumeRateLimit(db: Database, limit: RateLimit, key: string): Promise<void> {

@@ -1,4 +1,10 @@
-import type { RateLimit } from './rate-limit-queries.js';
+/** A fixed-window limit. Its counters are in PostgreSQL, so it holds across server instances. */
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+  errorCode: 'rate_limited' | 'too_many_attempts';
+}
 
 const HOUR_SECONDS = 60 * 60;
 

@@ -27,3 +27,15 @@ export async function withTransaction<Result>(
     client.release(isConnectionBroken);
   }
 }
+
+/** Runs `callback` while no other server instance holds the lock named `lockName`. */
+export function withAdvisoryLock(
+  pool: Pool,
+  lockName: string,
+  callback: () => Promise<void>,
+): Promise<void> {
+  return withTransaction(pool, async client => {
+    await executeStatement(client, 'SELECT pg_advisory_xact_lock(hashtext($1))', [lockName]);
+    await callback();
+  });
+}

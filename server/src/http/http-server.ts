@@ -1,11 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { Server } from 'node:net';
 
 // Longer than the 60 s after which common load balancers close an idle connection; otherwise they
 // can reuse a connection that this server is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
 
 export interface ListenOptions {
   /** Defaults to all interfaces. */
@@ -24,19 +23,25 @@ export async function startHttpServer(
   listener: RequestListener,
   options: ListenOptions,
 ): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const openResponses = new Set<ServerResponse>();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
+    openResponses.add(response);
+    response.on('close', () => openResponses.delete(response));
+    if (!server.listening) {
+      response.setHeader('Connection', 'close');
+    }
+    listener(request, response);
+  });
   return {
     port: await listenOnPort(server, options),
     async close() {
-      // server.close() ends only the connections that are idle at that moment.
-      server.prependListener('request', (_request, response) => {
-        response.setHeader('Connection', 'close');
-      });
-      const timer = setInterval(() => {
-        server.closeIdleConnections();
-      }, IDLE_CONNECTION_POLL_INTERVAL_MS);
-      await once(server.close(), 'close');
-      clearInterval(timer);
+      const closed = once(server.close(), 'close');
+      for (const response of openResponses) {
+        await once(response, 'close');
+      }
+      // server.close() alone waits for clients to end their keep-alive and unused connections.
+      server.closeAllConnections();
+      await closed;
     },
   };
 }

@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 
+import { withAdvisoryLock } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 
 const START_DEDUPLICATION_SECONDS = 300;
@@ -37,9 +38,14 @@ export async function startScheduler(
   boss.on('error', error => {
     dependencies.logger.error({ err: error }, 'job scheduler error');
   });
-  await boss.start();
+  // pg-boss deadlocks when two instances create its queues at the same time.
+  await withAdvisoryLock(dependencies.pool, 'scheduler-setup', async () => {
+    await boss.start();
+    for (const { name } of jobs) {
+      await boss.createQueue(name, { name, ...QUEUE_OPTIONS });
+    }
+  });
   for (const job of jobs) {
-    await boss.createQueue(job.name, { name: job.name, ...QUEUE_OPTIONS });
     await boss.schedule(job.name, job.cron);
     await boss.sendThrottled(job.name, {}, {}, START_DEDUPLICATION_SECONDS);
     await boss.work(job.name, () => runJob(dependencies, job));
