@@ -28,3 +28,26 @@ export async function setUpTestDatabase(): Promise<TestDatabase> {
 export function createTestPool(databaseUrl: string): Pool {
   return createPool({ databaseUrl, size: 5, logger: createLogger('silent') });
 }
+
+/** Searches every column of every table in the schema for any of `texts`. */
+export async function findTablesContaining(pool: Pool, texts: string[]): Promise<string[]> {
+  const tables = Object.entries(await dumpTables(pool));
+  return tables
+    .filter(([, rows]) => rows.some(row => texts.some(text => row.includes(text))))
+    .map(([tableName]) => tableName);
+}
+
+/** Returns the rows of every table in the schema, as text. */
+export async function dumpTables(pool: Pool): Promise<Record<string, string[]>> {
+  const { rows: tables } = await pool.query<{ name: string }>(
+    "SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public'",
+  );
+  const rowsByTableName: Record<string, string[]> = {};
+  for (const { name } of tables) {
+    const { rows } = await pool.query<{ text: string }>(
+      `SELECT stored_row::text AS text FROM ${name} AS stored_row ORDER BY 1`,
+    );
+    rowsByTableName[name] = rows.map(row => row.text);
+  }
+  return rowsByTableName;
+}

@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, onTestFinished } from 'vitest';
 
 import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.js';
 import { startSmtpInbox, type SmtpInbox } from '../../dev/smtp-inbox.js';
@@ -14,10 +14,12 @@ import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mailer.js';
 import { createTmdbClient } from '../../src/tmdb/client.js';
 import { createTestClock, TEST_START_TIME, type TestClock } from './clock.js';
-import { setUpTestDatabase } from './database.js';
+import { createTestPool, setUpTestDatabase } from './database.js';
 
 export const EPHEMERAL_LOOPBACK_ADDRESS = { host: '127.0.0.1', port: 0 };
 export const TEST_MAIL_FROM = 'Duskpick <sign-in@example.com>';
+
+type Overrides = Partial<Omit<ExternalDependencies, 'pool' | 'clock'>>;
 
 /** A running server. It is also its own Dependencies, so it can be passed to a service or a job. */
 export interface TestServer extends Dependencies {
@@ -27,6 +29,8 @@ export interface TestServer extends Dependencies {
   /** Sends requests without a token. */
   api: supertest.Agent;
   inbox: SmtpInbox;
+  /** Responds to every request with 503. */
+  unavailableTmdbUrl: string;
 }
 
 /**
@@ -34,18 +38,21 @@ export interface TestServer extends Dependencies {
  * TEST_START_TIME with no users; film data remains for the whole file. TMDB is down unless
  * `overrides` has a `tmdbClient`.
  */
-export async function setUpTestServer(
-  overrides: Partial<Omit<ExternalDependencies, 'pool' | 'clock'>> = {},
-): Promise<TestServer> {
+export async function setUpTestServer(overrides: Overrides = {}): Promise<TestServer> {
   const { pool, databaseUrl } = await setUpTestDatabase();
   const clock = createTestClock();
   const logger = createLogger(process.env.LOG_ERRORS ? 'error' : 'silent');
+  const unavailableTmdbUrl = await setUpUnavailableTmdb();
   const inbox = await startSmtpInbox(logger);
   const dependencies = createDependencies({
     pool,
     clock,
     logger,
-    tmdbClient: await setUpUnavailableTmdbClient(),
+    tmdbClient: createTmdbClient({
+      apiToken: 'test',
+      baseUrl: unavailableTmdbUrl,
+      retryDelayMs: 1,
+    }),
     mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: TEST_MAIL_FROM }),
     receiptVerifier: fakeReceiptVerifier,
     signInSecret: 'test-sign-in-secret',
@@ -63,18 +70,38 @@ export async function setUpTestServer(
   afterAll(() => Promise.all([httpServer.close(), inbox.close()]));
 
   const url = `http://127.0.0.1:${httpServer.port}`;
-  return { ...dependencies, clock, url, databaseUrl, api: supertest.agent(url), inbox };
+  return {
+    ...dependencies,
+    clock,
+    url,
+    databaseUrl,
+    api: supertest.agent(url),
+    inbox,
+    unavailableTmdbUrl,
+  };
 }
 
-async function setUpUnavailableTmdbClient() {
+/** Starts another instance on the database of `server`, for the current test only. */
+export async function startTestInstance(
+  server: TestServer,
+  { databaseUrl = server.databaseUrl, ...overrides }: Overrides & { databaseUrl?: string } = {},
+): Promise<TestServer> {
+  const pool = createTestPool(databaseUrl);
+  const dependencies = createDependencies({ ...server, ...overrides, pool });
+  const httpServer = await startHttpServer(createApp(dependencies), EPHEMERAL_LOOPBACK_ADDRESS);
+  onTestFinished(async () => {
+    await httpServer.close();
+    await pool.end();
+  });
+  const url = `http://127.0.0.1:${httpServer.port}`;
+  return { ...server, ...dependencies, clock: server.clock, url, api: supertest.agent(url) };
+}
+
+async function setUpUnavailableTmdb(): Promise<string> {
   const { port, close } = await startHttpServer(
     (_request, response) => response.writeHead(503).end(),
     EPHEMERAL_LOOPBACK_ADDRESS,
   );
   afterAll(close);
-  return createTmdbClient({
-    apiToken: 'test-token',
-    baseUrl: `http://127.0.0.1:${port}/3`,
-    retryDelayMs: 1,
-  });
+  return `http://127.0.0.1:${port}/3`;
 }

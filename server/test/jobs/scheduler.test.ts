@@ -1,0 +1,48 @@
+import { expect, it, onTestFinished, vi } from 'vitest';
+
+import { startScheduler, type Job } from '../../src/jobs/scheduler.js';
+import { setUpTestServer } from '../support/server.js';
+
+const LEAP_DAY_CRON = '0 0 29 2 *';
+const server = await setUpTestServer();
+
+async function startTestScheduler(job: Job) {
+  const scheduler = await startScheduler(server, server.databaseUrl, [job]);
+  onTestFinished(scheduler.stop);
+}
+
+/** Waits until a run of `job` is in `expectedState`, and returns all of its runs. */
+function waitForRuns(job: Job, expectedState: string) {
+  return vi.waitFor(
+    async () => {
+      const { rows } = await server.pool.query<{ state: string }>(
+        'SELECT * FROM pgboss.job WHERE name = $1',
+        [job.name],
+      );
+      expect(rows.map(row => row.state)).toContain(expectedState);
+      return rows;
+    },
+    { timeout: 10_000 },
+  );
+}
+
+it('runs a job once when two instances start together', async () => {
+  const job = { name: 'shared', cron: LEAP_DAY_CRON, run: vi.fn(() => Promise.resolve()) };
+
+  await Promise.all([startTestScheduler(job), startTestScheduler(job)]);
+
+  expect(await waitForRuns(job, 'completed')).toHaveLength(1);
+  expect(job.run).toHaveBeenCalledOnce();
+});
+
+it('queues a failed job for a retry without storing its error', async () => {
+  const job = {
+    name: 'failing',
+    cron: LEAP_DAY_CRON,
+    run: () => Promise.reject(new Error('secret-token')),
+  };
+
+  await startTestScheduler(job);
+
+  expect(JSON.stringify(await waitForRuns(job, 'retry'))).not.toContain('secret-token');
+});
