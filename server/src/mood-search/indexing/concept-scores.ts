@@ -1,9 +1,8 @@
-import { clamp, sumBy, uniq } from 'lodash-es';
+import { clamp, sumBy, union } from 'lodash-es';
 
 import { matchesFilter } from '../film-filter.js';
 import type { Concept } from '../lexicon/concept.js';
-import { getDefiningGenres } from '../lexicon/lookup.js';
-import { getPhraseKey } from '../text/words.js';
+import { getDefiningGenres, getKeywordKeys } from '../lexicon/lookup.js';
 import {
   addScore,
   createFilmScores,
@@ -11,7 +10,7 @@ import {
   saturateEvidence,
   type FilmScores,
 } from './film-scores.js';
-import type { IndexedFilm } from './indexed-film.js';
+import { getRatingOffset, type IndexedFilm } from './indexed-film.js';
 import type { TextIndex } from './text-index.js';
 
 const RELATED_KEYWORD_WEIGHT = 0.3;
@@ -27,15 +26,13 @@ const DEFINING_EVIDENCE = 1;
 
 function sumTextEvidence(concept: Concept, films: IndexedFilm[], textIndex: TextIndex): FilmScores {
   const totals = new Float32Array(films.length);
-  const addKeywords = (keywords: string[], weight: number) => {
-    for (const key of uniq(keywords.map(getPhraseKey))) {
-      for (const { film, evidence } of textIndex.findMatches(key)) {
-        addScore(totals, film, weight * evidence);
-      }
+  const { keys, relatedKeys } = getKeywordKeys(concept);
+  for (const key of union(keys, relatedKeys)) {
+    const weight = keys.includes(key) ? 1 : RELATED_KEYWORD_WEIGHT;
+    for (const { film, evidence } of textIndex.findMatches(key)) {
+      addScore(totals, film, weight * evidence);
     }
-  };
-  addKeywords(concept.keywords, 1);
-  addKeywords(concept.relatedKeywords, RELATED_KEYWORD_WEIGHT);
+  }
   return totals;
 }
 
@@ -59,6 +56,9 @@ export function scoreConcept(
       (concept.profile !== undefined && matchesFilter(film, concept.profile));
     const directEvidence = getScore(textEvidence, film) + (isDefining ? DEFINING_EVIDENCE : 0);
     const genreEvidence = MAX_GENRE_EVIDENCE * Math.max(genreFit, 0) ** 2;
-    return saturateEvidence(directEvidence * MAX_GENRE_FACTOR ** genreFit + genreEvidence);
+    const ratingFactor = Math.exp((concept.ratingWeight ?? 0) * getRatingOffset(film));
+    return saturateEvidence(
+      (directEvidence * MAX_GENRE_FACTOR ** genreFit + genreEvidence) * ratingFactor,
+    );
   });
 }

@@ -22,6 +22,12 @@ export function addScore(scores: FilmScores, film: IndexedFilm, amount: number):
   scores[film.position] = getScore(scores, film) + amount;
 }
 
+export function addScores(totals: FilmScores, scores: FilmScores, weight = 1): void {
+  for (let position = 0; position < totals.length; position++) {
+    totals[position] = (totals[position] ?? 0) + weight * (scores[position] ?? 0);
+  }
+}
+
 /** Maps evidence from [0, ∞) to a score in [0, 1), so that each further match adds less. */
 export function saturateEvidence(evidence: number): number {
   return evidence / (evidence + 1);

@@ -24,6 +24,8 @@ export interface IndexedFilm extends Omit<
   taglineKey: string;
 }
 
+const TYPICAL_FILM = { voteAverage: 6.5, voteCount: 300 };
+
 // Object.keys types its result as string[].
 const GENRE_NAMES = Object.keys(GENRE) as GenreName[];
 
@@ -68,6 +70,12 @@ export function createFilmConverter(): (film: SearchableFilm, position: number) 
       taglineKey: getKey(film.tagline),
     };
   };
+}
+
+/** Points above the typical rating, shrunk toward 0 for a film with few votes. */
+export function getRatingOffset({ voteAverage, voteCount }: IndexedFilm): number {
+  const confidence = voteCount / (voteCount + TYPICAL_FILM.voteCount);
+  return confidence * (voteAverage - TYPICAL_FILM.voteAverage);
 }
 
 /** Whether the words of `phraseKey` are adjacent in `textKey`. */

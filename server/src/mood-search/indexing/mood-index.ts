@@ -1,11 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-import { chunk } from 'lodash-es';
+import { chunk, orderBy } from 'lodash-es';
 
 import type { Concept } from '../lexicon/concept.js';
 import { CONCEPTS } from '../lexicon/concepts.js';
 import { scoreConcept } from './concept-scores.js';
-import type { FilmScores } from './film-scores.js';
+import { addScores, getScore, type FilmScores } from './film-scores.js';
 import { createFilmConverter, type IndexedFilm, type SearchableFilm } from './indexed-film.js';
 import { createTextIndex, type TextIndex } from './text-index.js';
 import { createTitleIndex, type TitleIndex } from './title-index.js';
@@ -18,6 +18,8 @@ export interface MoodIndex {
   textIndex: TextIndex;
   titleIndex: TitleIndex;
   scoresByConcept: Map<Concept, FilmScores>;
+  /** The Euclidean norm of each film's scores over all concepts. */
+  conceptNorms: FilmScores;
 }
 
 /** Works in steps of a few milliseconds, so the process serves requests during a build. */
@@ -37,11 +39,17 @@ export async function buildMoodIndex(searchableFilms: SearchableFilm[]): Promise
   }
 
   const scoresByConcept = new Map<Concept, FilmScores>();
+  const squareSums = new Float32Array(films.length);
   for (const concept of CONCEPTS) {
-    scoresByConcept.set(concept, scoreConcept(concept, films, textIndex));
+    const scores = scoreConcept(concept, films, textIndex);
+    scoresByConcept.set(concept, scores);
+    addScores(
+      squareSums,
+      scores.map(score => score ** 2),
+    );
     await yieldToEventLoop();
   }
-  return { films, textIndex, titleIndex, scoresByConcept };
+  return { films, textIndex, titleIndex, scoresByConcept, conceptNorms: squareSums.map(Math.sqrt) };
 }
 
 export function getConceptScores(index: MoodIndex, concept: Concept): FilmScores {
@@ -50,4 +58,10 @@ export function getConceptScores(index: MoodIndex, concept: Concept): FilmScores
     throw new Error(`concept ${concept.id} is not in the index`);
   }
   return scores;
+}
+
+/** Returns the concepts that `film` has most strongly, strongest first. */
+export function getMainConcepts(index: MoodIndex, film: IndexedFilm, maxCount: number): Concept[] {
+  const getFilmScore = (concept: Concept) => getScore(getConceptScores(index, concept), film);
+  return orderBy(CONCEPTS, getFilmScore, 'desc').slice(0, maxCount);
 }

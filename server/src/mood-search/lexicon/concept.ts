@@ -8,6 +8,8 @@ export interface Concept {
   id: string;
   /** What people type when they mean the whole concept. Inflections and articles are ignored. */
   phrases: string[];
+  /** Single words that only suggest it, as "blueprints" suggests a heist. Several add up. */
+  hints?: string[];
   /** TMDB keywords, or words in an overview, which show that a film has the concept. */
   keywords: string[];
   /** Keywords that only make it more likely. */
@@ -17,6 +19,11 @@ export interface Concept {
    * sufficient evidence by itself, and negating the concept excludes that genre.
    */
   genreWeights: Partial<Record<GenreName, number>>;
+  /**
+   * Positive if the concept is praise that only a well-rated film earns ("witty"), and negative if
+   * a low rating makes it more likely ("so bad it's good").
+   */
+  ratingWeight?: number;
   /** The concept to favor when this one is negated: "nothing sad" asks for `feel-good`. */
   oppositeId?: string;
   /** Facts that are sufficient evidence by themselves, such as the language of a French film. */

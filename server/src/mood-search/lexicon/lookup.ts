@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'lodash-es';
+import { memoize, uniq, uniqBy } from 'lodash-es';
 
 import { isStopWord } from '../text/stop-words.js';
 import { getPhraseKey } from '../text/words.js';
@@ -10,6 +10,11 @@ export interface Association {
   concept: Concept;
   strength: number;
 }
+
+export const getKeywordKeys = memoize((concept: Concept) => ({
+  keys: uniq(concept.keywords.map(getPhraseKey)),
+  relatedKeys: uniq(concept.relatedKeywords.map(getPhraseKey)),
+}));
 
 function getContentStems(key: string): string[] {
   return key.split(' ').filter(stem => !isStopWord(stem));
@@ -26,8 +31,9 @@ function indexConcepts(getKeys: (concept: Concept) => string[]): Map<string, Con
 }
 
 const BY_PHRASE = indexConcepts(concept => concept.phrases.map(getPhraseKey));
-const BY_KEYWORD = indexConcepts(concept => concept.keywords.map(getPhraseKey));
-const BY_RELATED_KEYWORD = indexConcepts(concept => concept.relatedKeywords.map(getPhraseKey));
+const BY_KEYWORD = indexConcepts(concept => getKeywordKeys(concept).keys);
+const BY_RELATED_KEYWORD = indexConcepts(concept => getKeywordKeys(concept).relatedKeys);
+const BY_HINT = indexConcepts(concept => concept.hints?.map(getPhraseKey) ?? []);
 const BY_WORD = indexConcepts(({ phrases, keywords }) =>
   [...phrases, ...keywords].map(getPhraseKey).flatMap(getContentStems),
 );
@@ -35,9 +41,13 @@ const BY_WORD = indexConcepts(({ phrases, keywords }) =>
 /** Strongest first. */
 const ASSOCIATION_SOURCES = [
   { conceptsByKey: BY_KEYWORD, strength: 0.6 },
+  { conceptsByKey: BY_HINT, strength: 0.5 },
   { conceptsByKey: BY_RELATED_KEYWORD, strength: 0.35 },
   { conceptsByKey: BY_WORD, strength: 0.3 },
 ];
+
+/** Weaker associations come from words that many concepts share, such as "life". */
+const MIN_ASSOCIATION_STRENGTH = 0.12;
 
 const PHRASE_KEYS_BY_CONTENT = new Map(
   [...BY_PHRASE.keys()].map(key => [getContentStems(key).join(' '), key]),
@@ -62,7 +72,9 @@ export function getAssociations(key: string): Association[] {
     const concepts = conceptsByKey.get(key) ?? [];
     return concepts.map(concept => ({ concept, strength: strength / Math.sqrt(concepts.length) }));
   });
-  return uniqBy(associations, association => association.concept);
+  return uniqBy(associations, association => association.concept).filter(
+    ({ strength }) => strength >= MIN_ASSOCIATION_STRENGTH,
+  );
 }
 
 export function findOppositeConcept({ oppositeId }: Concept): Concept | undefined {

@@ -1,11 +1,13 @@
+import { differenceBy, partition } from 'lodash-es';
+
 import type { FilmFilter } from '../film-filter.js';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
 import type { Concept } from '../lexicon/concept.js';
 import { findOppositeConcept, getDefiningGenres, getNamedConcepts } from '../lexicon/lookup.js';
 import { normalizeText } from '../text/words.js';
+import { isNegationWord, parseClauses, type QueryPhrase } from './clauses.js';
 import { extractLimits } from './limits.js';
-import { isNegationWord, markNegatedPhrases, type QueryPhrase } from './negation.js';
 import { extractReferenceFilms } from './reference-films.js';
 import { correctTypo } from './typos.js';
 
@@ -45,12 +47,14 @@ export function parseQuery(query: string, index: MoodIndex, currentYear: number)
   // Titles come first, because they can look like limits or moods: "like 127 Hours".
   const titleResult = extractReferenceFilms(normalizeText(query), index.titleIndex);
   const limitResult = extractLimits(titleResult.remainingText, currentYear);
-  const phrases = markNegatedPhrases(correctTypos(limitResult.remainingText, index));
-  const included = groupTopics(phrases.filter(phrase => !phrase.isNegated));
-  const negated = groupTopics(phrases.filter(phrase => phrase.isNegated));
+  const phrases = parseClauses(correctTypos(limitResult.remainingText, index));
+  const [negatedPhrases, includedPhrases] = partition(phrases, phrase => phrase.isNegated);
+  const included = groupTopics(includedPhrases);
+  // A word on both sides is a turn of phrase: "jokes about things you should not joke about".
+  const negated = groupTopics(differenceBy(negatedPhrases, includedPhrases, phrase => phrase.key));
 
   // "Nothing sad" by itself asks for the opposite.
-  if (included.concepts.length === 0) {
+  if (includedPhrases.length === 0 && titleResult.referenceFilms.length === 0) {
     included.concepts = negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []);
   }
 

@@ -1,19 +1,32 @@
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { TitleIndex } from '../indexing/title-index.js';
 import { getNamedConcepts } from '../lexicon/lookup.js';
+import { list } from '../text/list.js';
 import { isStopWord } from '../text/stop-words.js';
 import { CLAUSE_SEPARATOR, getPhraseKey } from '../text/words.js';
 
+const TITLE_INTRODUCTIONS = list`similar to, vein of, style of, spirit of, lines of, reminds me of,
+  reminiscent of, loved, liked, enjoyed, watched, fan of, fans of, a la, vibe as, vibes as, vibe of,
+  feel as, feel of, energy as, mood as, mood of`;
+
 /** Text that announces a title. "I would like" and "I feel like" announce a mood instead. */
-const TITLE_INTRODUCTION_PATTERN =
-  /\b((?<!\b(would|id|i feel|feeling|i|we|not|nothing|dont) |^feel )like|similar to|vein of|style of|spirit of|lines of|reminds? me of|reminiscent of|loved|liked|enjoyed|watched|fans? of|a la|(vibes?|feel|feeling|energy|mood) (as|of))$/;
+const TITLE_INTRODUCTION_PATTERN = new RegExp(
+  String.raw`\b(${TITLE_INTRODUCTIONS.join('|')}|(?<=, )meets|(?<!\b(i|we|would|feel) )like)$`,
+);
 
 /** Text after which a title is possible, but so is a description. */
-const POSSIBLE_INTRODUCTION_PATTERN = /(^|\b(like|love|meets))$/;
+const POSSIBLE_INTRODUCTION_PATTERN = /(^|\b(like|love))$/;
+
+/** "Nothing like Saw" names no film to resemble. */
+const NEGATED_INTRODUCTION_PATTERN = /\b(not|nothing|never|dont|didnt) (\w+ ){0,2}(liked?|of|to)$/;
 
 /** What can follow a title. Otherwise "like a warm hug" would end at a film named "A Warm". */
-const TITLE_END_PATTERN =
-  /^($|,|(but|and|or|with|without|only|except|though|yet|just|meets|from|in|on|set|for|that|under|less|more|not|please|tonight|vibes?|style|\d{4})\b)/;
+const TITLE_END_WORDS = list`but, and, or, with, without, only, except, though, yet, just, meets,
+  from, in, on, set, for, that, under, less, more, not, please, tonight, vibe, vibes, style`;
+const TITLE_END_PATTERN = new RegExp(String.raw`^($|,|(${TITLE_END_WORDS.join('|')}|\d{4})\b)`);
+
+/** Each reference film is compared with the whole catalog. */
+const MAX_REFERENCE_FILM_COUNT = 4;
 
 /** What must follow a title that nothing announced. */
 const UNANNOUNCED_TITLE_END_PATTERN = /^(, )?($|(but|meets|with|without|vibes?|style)\b)/;
@@ -37,6 +50,18 @@ function isDescription(text: string): boolean {
 function isMeantAsTitle(text: string, film: IndexedFilm, isAnnounced: boolean): boolean {
   const isWellKnown = film.voteCount >= AMBIGUOUS_TITLE_MIN_VOTE_COUNT;
   return isAnnounced ? isWellKnown || !isDescription(text) : isWellKnown && !isDescription(text);
+}
+
+function canTitleFollow(text: string, foundTitleCount: number): boolean {
+  if (foundTitleCount >= MAX_REFERENCE_FILM_COUNT || NEGATED_INTRODUCTION_PATTERN.test(text)) {
+    return false;
+  }
+  const continuesTitleList = foundTitleCount > 0 && /, (and|or|,)$/.test(text);
+  return (
+    continuesTitleList ||
+    TITLE_INTRODUCTION_PATTERN.test(text) ||
+    POSSIBLE_INTRODUCTION_PATTERN.test(text)
+  );
 }
 
 /** Finds the longest title that starts at `startIndex`. */
@@ -67,11 +92,10 @@ export function extractReferenceFilms(
   let remainingText = '';
   let index = 0;
   while (index < words.length) {
-    const continuesTitleList = referenceFilms.length > 0 && /, (and|or|meets)$/.test(remainingText);
     const isAnnounced = TITLE_INTRODUCTION_PATTERN.test(remainingText);
-    const isPossible =
-      isAnnounced || continuesTitleList || POSSIBLE_INTRODUCTION_PATTERN.test(remainingText);
-    const match = isPossible ? findTitle(words, index, isAnnounced, titleIndex) : undefined;
+    const match =
+      canTitleFollow(remainingText, referenceFilms.length) &&
+      findTitle(words, index, isAnnounced, titleIndex);
     if (match) {
       referenceFilms.push(match.film);
       remainingText = `${remainingText.replace(TITLE_INTRODUCTION_PATTERN, '').trim()} ${CLAUSE_SEPARATOR}`;

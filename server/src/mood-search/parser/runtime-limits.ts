@@ -24,10 +24,15 @@ const NUMBERS_BY_WORD = new Map([
 
 const NUMBER = String.raw`\d+(?:\.\d+)?|${[...NUMBERS_BY_WORD.keys()].join('|')}`;
 const MINUTE_UNIT = ' ?(?:minutes?|mins?|m)';
-const HOURS = String.raw`(?<hours>${NUMBER})(?<half> and a half)? ?(?:hours?|hrs?|h)(?<trailingHalf> and a half)?(?: ?(?<extraMinutes>[0-5]\d)(?:${MINUTE_UNIT})?)?`;
-const DURATION = `(?:${HOURS}|(?<minutes>${NUMBER})${MINUTE_UNIT})`;
+const HOURS = `(?<hours>${NUMBER})(?<half> and a half)? ?(?:hours?|hrs?|h)(?<trailingHalf> and a half)?`;
+const EXTRA_MINUTES = String.raw`(?: ?(?<extraMinutes>[0-5]\d)(?:${MINUTE_UNIT})?)`;
+const DURATION = `(?:${HOURS}${EXTRA_MINUTES}?|(?<minutes>${NUMBER})${MINUTE_UNIT})`;
 const BELOW = 'under|below|less than|shorter than|at most|up to|within|max|maximum';
 const ABOVE = 'over|above|more than|longer than|at least|minimum';
+const ABOUT = 'about|around|roughly';
+const COMPARISON = `(?:(?<below>${BELOW}) |(?<above>${ABOVE}) |(?<approximately>${ABOUT}) )`;
+const TRAILING_COMPARISON =
+  '(?:(?<orMore> or more| or longer| plus)| or less| or under| or shorter| max| tops)';
 
 function parseNumber(text = '0'): number {
   return NUMBERS_BY_WORD.get(text) ?? Number(text);
@@ -52,7 +57,7 @@ function getDurationFilter(groups: Partial<Record<string, string>>): FilmFilter 
 export const RUNTIME_RULES: LimitRule[] = [
   {
     // "under 100 minutes", "nothing over two hours", "about an hour and a half", "1h45 or less"
-    pattern: `${NEGATION}?(?:(?<below>${BELOW}) |(?<above>${ABOVE}) |(?<approximately>about|around|roughly) )?${DURATION}(?: long)?(?<orMore> or more| or longer| plus)?(?: or less| or under| or shorter| max| tops)?`,
+    pattern: `${NEGATION}?${COMPARISON}?${DURATION}(?: long)?${TRAILING_COMPARISON}?`,
     getFilter: getDurationFilter,
   },
   {

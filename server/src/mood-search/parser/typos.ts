@@ -12,6 +12,7 @@ const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const LEXICON_WORDS = uniq(
   CONCEPTS.flatMap(concept => [
     ...concept.phrases,
+    ...(concept.hints ?? []),
     ...concept.keywords,
     ...concept.relatedKeywords,
   ]).flatMap(splitWords),
@@ -26,7 +27,7 @@ function findSimilarWords(word: string, maxEditDistance: number): string[] {
   return dictionary
     .search(word, { fuzzy: maxEditDistance })
     .flatMap(result => result.terms)
-    .filter(candidate => candidate[0] === word[0]);
+    .filter(candidate => candidate[0] === word[0] && !isStopWord(stemWord(candidate)));
 }
 
 function hasSameLetters(first: string, second: string): boolean {

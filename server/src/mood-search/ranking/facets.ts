@@ -1,6 +1,6 @@
 import { compact, sumBy, uniq } from 'lodash-es';
 
-import { addScore, getScore, saturateEvidence, type FilmScores } from '../indexing/film-scores.js';
+import { addScore, addScores, saturateEvidence, type FilmScores } from '../indexing/film-scores.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
 import { getAssociations } from '../lexicon/lookup.js';
 import type { ParsedQuery, Topics } from '../parser/parse-query.js';
@@ -10,20 +10,14 @@ import { scoreSimilarity } from './similarity.js';
 const REFERENCE_FILM_WEIGHT = 2.5;
 const TERM_WEIGHT = { min: 0.15, max: 0.9 };
 
-/** Makes a film's own keyword worth more than the concepts that the keyword suggests. */
-const TERM_EVIDENCE_FACTOR = 2;
-
-/** Weaker associations come from words that many concepts share, such as "life". */
-const MIN_ASSOCIATION_STRENGTH = 0.12;
+/** The worth of a film's own mention of a term, relative to the concepts that the term suggests. */
+const MENTION_FACTORS = { literal: 2, figurative: 0.5 };
+const MAX_FIGURATIVE_KEYWORD_SHARE = 0.15;
 
 /** One requirement of the query, and how well each film meets it, from 0 to 1. */
 export interface Facet {
   scores: FilmScores;
   weight: number;
-}
-
-function getStrongAssociations(term: string) {
-  return getAssociations(term).filter(({ strength }) => strength >= MIN_ASSOCIATION_STRENGTH);
 }
 
 /**
@@ -33,7 +27,7 @@ function getStrongAssociations(term: string) {
 function createConceptFacets({ concepts, terms }: Topics, index: MoodIndex): Facet[] {
   const mentions = [
     ...concepts.map(concept => ({ concept, strength: 1 })),
-    ...terms.flatMap(getStrongAssociations),
+    ...terms.flatMap(getAssociations),
   ];
   return uniq(mentions.map(mention => mention.concept)).flatMap(concept => {
     const ownMentions = mentions.filter(mention => mention.concept === concept);
@@ -55,23 +49,26 @@ function createConceptFacets({ concepts, terms }: Topics, index: MoodIndex): Fac
  */
 function createTermFacet(term: string, index: MoodIndex): Facet | undefined {
   const matches = index.textIndex.findMatches(term);
-  const associations = getStrongAssociations(term);
+  const associations = getAssociations(term);
   if (matches.length === 0 && associations.length === 0) {
     return undefined;
   }
-  const evidence = new Float32Array(index.films.length);
-  for (const match of matches) {
-    addScore(evidence, match.film, TERM_EVIDENCE_FACTOR * match.evidence);
-  }
-  for (const { concept, strength } of associations) {
-    const conceptScores = getConceptScores(index, concept);
-    for (const film of index.films) {
-      addScore(evidence, film, strength * getScore(conceptScores, film));
-    }
-  }
-
   const keywordShare = matches.filter(match => match.isKeyword).length / (matches.length + 1);
   const topicality = Math.max(keywordShare, ...associations.map(({ strength }) => strength));
+  // "Pajamas" suggests a mood, and a film that happens to mention them is no better for it.
+  const isFigurative = keywordShare < MAX_FIGURATIVE_KEYWORD_SHARE && associations.length > 0;
+
+  const evidence = new Float32Array(index.films.length);
+  for (const match of matches) {
+    addScore(
+      evidence,
+      match.film,
+      MENTION_FACTORS[isFigurative ? 'figurative' : 'literal'] * match.evidence,
+    );
+  }
+  for (const { concept, strength } of associations) {
+    addScores(evidence, getConceptScores(index, concept), strength);
+  }
   return {
     scores: evidence.map(saturateEvidence),
     weight: Math.min(TERM_WEIGHT.min + topicality, TERM_WEIGHT.max),

@@ -2,26 +2,32 @@ import { sumBy } from 'lodash-es';
 
 import { matchesFilter } from '../film-filter.js';
 import { getScore } from '../indexing/film-scores.js';
-import type { IndexedFilm } from '../indexing/indexed-film.js';
-import type { MoodIndex } from '../indexing/mood-index.js';
+import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
+import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
 import type { ParsedQuery } from '../parser/parse-query.js';
 import { createIncludedFacets, createTopicFacets, type Facet } from './facets.js';
 
 /** Keeps a missing facet from zeroing the score, since TMDB's keywords are incomplete. */
 const FACET_SCORE_FLOOR = 0.08;
 
-/** A result needs this score on a facet of this weight. Incidental words alone find nothing. */
-const GOOD_MATCH = { minScore: 0.2, minWeight: 0.3 };
+/** The score from which a film counts as having a facet. */
+const MIN_FACET_SCORE = 0.2;
+
+/** A result has facets of this total weight, or else all of them. */
+const MIN_MATCHED_WEIGHT = 0.55;
+
+/** A query whose facets all weigh less has only incidental words. */
+const MIN_TOPICAL_WEIGHT = 0.25;
+
+/** More than a film's genres alone can score. */
+const MIN_MODIFIER_SCORE = 0.35;
 
 /** A result needs this share of the best result's score. */
 const MIN_RELATIVE_SCORE = 0.45;
 
-/** A rating counts as if it had `voteCount` further votes of `voteAverage`. */
-const TYPICAL_FILM = { voteAverage: 6.5, voteCount: 300 };
-
-/** One more rating point adds 13% to the score, and ten times the votes adds 10%. */
-const RATING_PRIOR_RATE = 0.12;
-const VOTE_PRIOR_EXPONENT = 0.04;
+/** One more rating point adds 8% to the score, and ten times the votes adds 7%. */
+const RATING_PRIOR_RATE = 0.08;
+const VOTE_PRIOR_EXPONENT = 0.03;
 
 /** A weighted geometric mean: a fair match on every facet beats a perfect match on one. */
 function scoreMatch(film: IndexedFilm, facets: Facet[]): number {
@@ -39,33 +45,48 @@ function getNegationFactor(film: IndexedFilm, negatedFacets: Facet[]): number {
   );
 }
 
-function getQualityPrior({ voteAverage, voteCount }: IndexedFilm): number {
-  const confidence = voteCount / (voteCount + TYPICAL_FILM.voteCount);
-  const ratingOffset = confidence * (voteAverage - TYPICAL_FILM.voteAverage);
-  return Math.exp(RATING_PRIOR_RATE * ratingOffset) * (voteCount + 1) ** VOTE_PRIOR_EXPONENT;
+function getQualityPrior(film: IndexedFilm): number {
+  return (
+    Math.exp(RATING_PRIOR_RATE * getRatingOffset(film)) *
+    (film.voteCount + 1) ** VOTE_PRIOR_EXPONENT
+  );
 }
 
 function isGoodMatch(film: IndexedFilm, facets: Facet[]): boolean {
-  return facets.some(
-    ({ scores, weight }) =>
-      weight >= GOOD_MATCH.minWeight && getScore(scores, film) >= GOOD_MATCH.minScore,
+  const matchedFacets = facets.filter(({ scores }) => getScore(scores, film) >= MIN_FACET_SCORE);
+  return (
+    matchedFacets.length === facets.length ||
+    sumBy(matchedFacets, facet => facet.weight) >= MIN_MATCHED_WEIGHT
+  );
+}
+
+/** In "like Amélie but darker", resemblance alone is not enough. */
+function matchesModifier(film: IndexedFilm, query: ParsedQuery, index: MoodIndex): boolean {
+  const { concepts } = query.included;
+  return (
+    query.referenceFilms.length === 0 ||
+    concepts.length === 0 ||
+    concepts.some(concept => getScore(getConceptScores(index, concept), film) >= MIN_MODIFIER_SCORE)
   );
 }
 
 /** Returns the good matches for `query`, best first: match × negation factor × quality prior. */
 export function rankFilms(query: ParsedQuery, index: MoodIndex, maxCount: number): IndexedFilm[] {
-  const facets = createIncludedFacets(query, index);
+  const includedFacets = createIncludedFacets(query, index);
+  const hasTopic = includedFacets.some(facet => facet.weight >= MIN_TOPICAL_WEIGHT);
+  if (!hasTopic && query.limits.length === 0 && query.negated.concepts.length === 0) {
+    return [];
+  }
+  // "From the 80s" and "no musicals" have no topic, so the prior alone ranks their films.
+  const facets = hasTopic ? includedFacets : [];
   const negatedFacets = createTopicFacets(query.negated, index);
-  // "From the 80s" and "no horror" ask for nothing else, so the prior alone ranks their films.
-  const hasOnlyLimits =
-    facets.every(facet => facet.weight < GOOD_MATCH.minWeight) &&
-    query.limits.length + query.negated.concepts.length > 0;
 
   const results = index.films
     .filter(
       film =>
-        (hasOnlyLimits || isGoodMatch(film, facets)) &&
+        isGoodMatch(film, facets) &&
         query.limits.every(limit => matchesFilter(film, limit)) &&
+        matchesModifier(film, query, index) &&
         !query.referenceFilms.includes(film),
     )
     .map(film => ({

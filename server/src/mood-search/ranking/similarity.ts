@@ -1,15 +1,25 @@
-import { intersection, orderBy, sumBy } from 'lodash-es';
-
-import { addScore, createFilmScores, getScore, type FilmScores } from '../indexing/film-scores.js';
-import type { IndexedFilm } from '../indexing/indexed-film.js';
-import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
+import {
+  addScore,
+  addScores,
+  createFilmScores,
+  getScore,
+  type FilmScores,
+} from '../indexing/film-scores.js';
+import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
+import { getConceptScores, getMainConcepts, type MoodIndex } from '../indexing/mood-index.js';
 import { isToneTag } from '../indexing/tone-tags.js';
-import type { Concept } from '../lexicon/concept.js';
 
-const COMPARED_CONCEPT_COUNT = 15;
+const COMPARED_CONCEPT_COUNT = 40;
 
 /** The parts of the similarity score. They add up to 1. */
-const WEIGHTS = { concepts: 0.45, keywords: 0.25, genres: 0.2, era: 0.1 };
+const WEIGHTS = {
+  concepts: 0.5,
+  keywords: 0.15,
+  genres: 0.1,
+  rating: 0.15,
+  era: 0.05,
+  language: 0.05,
+};
 
 /** Films released this many years apart get half of the era part. */
 const ERA_HALF_LIFE_YEARS = 15;
@@ -17,24 +27,19 @@ const ERA_HALF_LIFE_YEARS = 15;
 /** Shared keywords with this total IDF, about two rare ones, get half of the keyword part. */
 const KEYWORD_HALF_SATURATION_IDF = 12;
 
-/** Returns the concepts that `film` has most strongly, strongest first. */
-export function getMainConcepts(film: IndexedFilm, index: MoodIndex): Concept[] {
-  return orderBy([...index.scoresByConcept], ([, scores]) => getScore(scores, film), 'desc')
-    .slice(0, COMPARED_CONCEPT_COUNT)
-    .map(([concept]) => concept);
-}
-
-/** The share of the reference film's main concepts that each film has too. */
+/** The cosine of the films' concept scores, so a film with a bit of everything resembles nothing. */
 function scoreSharedConcepts(referenceFilm: IndexedFilm, index: MoodIndex): FilmScores {
-  const conceptScores = getMainConcepts(referenceFilm, index).map(concept =>
-    getConceptScores(index, concept),
+  const { films, conceptNorms } = index;
+  const dotProducts = new Float32Array(films.length);
+  for (const concept of getMainConcepts(index, referenceFilm, COMPARED_CONCEPT_COUNT)) {
+    const scores = getConceptScores(index, concept);
+    addScores(dotProducts, scores, getScore(scores, referenceFilm));
+  }
+  const referenceNorm = getScore(conceptNorms, referenceFilm);
+  return createFilmScores(
+    films,
+    film => getScore(dotProducts, film) / (referenceNorm * getScore(conceptNorms, film) || 1),
   );
-  const sumOverlap = (film: IndexedFilm) =>
-    sumBy(conceptScores, scores =>
-      Math.min(getScore(scores, film), getScore(scores, referenceFilm)),
-    );
-  const maxOverlap = sumOverlap(referenceFilm) || 1;
-  return createFilmScores(index.films, film => sumOverlap(film) / maxOverlap);
 }
 
 function scoreSharedKeywords(
@@ -54,8 +59,13 @@ function scoreSharedKeywords(
 
 /** The Jaccard index of the two films' genres. */
 function scoreSharedGenres(first: IndexedFilm, second: IndexedFilm): number {
-  const sharedCount = intersection(first.genres, second.genres).length;
+  const sharedCount = first.genres.filter(genre => second.genres.includes(genre)).length;
   return sharedCount / (first.genres.length + second.genres.length - sharedCount || 1);
+}
+
+/** Someone who names a good film expects one as good. Each point below it halves this score. */
+function scoreComparableRating(referenceFilm: IndexedFilm, film: IndexedFilm): number {
+  return 0.5 ** Math.max(getRatingOffset(referenceFilm) - getRatingOffset(film), 0);
 }
 
 function scoreSharedEra(first: IndexedFilm, second: IndexedFilm): number {
@@ -69,12 +79,15 @@ function scoreSharedEra(first: IndexedFilm, second: IndexedFilm): number {
 export function scoreSimilarity(referenceFilm: IndexedFilm, index: MoodIndex): FilmScores {
   const conceptScores = scoreSharedConcepts(referenceFilm, index);
   const keywordScores = scoreSharedKeywords(referenceFilm, index);
-  return createFilmScores(
-    index.films,
-    film =>
+  return createFilmScores(index.films, film => {
+    const similarity =
       WEIGHTS.concepts * getScore(conceptScores, film) +
       WEIGHTS.keywords * getScore(keywordScores, film) +
       WEIGHTS.genres * scoreSharedGenres(referenceFilm, film) +
-      WEIGHTS.era * scoreSharedEra(referenceFilm, film),
-  );
+      WEIGHTS.rating * scoreComparableRating(referenceFilm, film) +
+      WEIGHTS.era * scoreSharedEra(referenceFilm, film) +
+      (film.originalLanguage === referenceFilm.originalLanguage ? WEIGHTS.language : 0);
+    // Any film of the same genre and era reaches about 0.4. Squaring separates the close ones.
+    return similarity ** 2;
+  });
 }

@@ -1,3 +1,5 @@
+import { containsPhrase } from '../indexing/indexed-film.js';
+import { isStopWord } from '../text/stop-words.js';
 import { getPhraseKey } from '../text/words.js';
 import { REWORDINGS } from './wording/rewordings.js';
 import { SETTINGS } from './wording/settings.js';
@@ -37,4 +39,13 @@ const DETAILS_BY_KEY = new Map([
 /** Only keywords with wording appear in reasons, which keeps out raw tags and most spoilers. */
 export function findDetail(keywordKey: string): Detail | undefined {
   return DETAILS_BY_KEY.get(keywordKey);
+}
+
+export function sharesWord(firstText: string, secondText: string): boolean {
+  const secondKey = getPhraseKey(secondText);
+  const firstStems = getPhraseKey(firstText).split(' ');
+  return (
+    firstText === secondText ||
+    firstStems.some(stem => !isStopWord(stem) && containsPhrase(secondKey, stem))
+  );
 }

@@ -1,14 +1,12 @@
-import { compact, uniq, uniqBy, zip } from 'lodash-es';
+import { sortBy } from 'lodash-es';
 
-import { containsPhrase, type IndexedFilm } from '../indexing/indexed-film.js';
+import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
-import type { Concept } from '../lexicon/concept.js';
-import { getAssociations } from '../lexicon/lookup.js';
-import type { ParsedQuery } from '../parser/parse-query.js';
-import { getMainConcepts } from '../ranking/similarity.js';
-import { isStopWord } from '../text/stop-words.js';
-import { getPhraseKey } from '../text/words.js';
-import { findDetail, type Detail, type DetailRole } from './details.js';
+import { sharesWord, type Detail, type DetailRole } from './details.js';
+import { findCentralDetails, findFacetDetails, type FacetEvidence } from './evidence.js';
+
+/** Apart from a subject, details beyond one per facet are added only up to this count. */
+const PREFERRED_DETAIL_COUNT = 3;
 
 const MAX_COUNT_BY_ROLE: Record<DetailRole, number> = {
   adjective: 2,
@@ -18,62 +16,52 @@ const MAX_COUNT_BY_ROLE: Record<DetailRole, number> = {
   trait: 1,
 };
 
-function getKeywordKeys(concepts: Concept[]): string[] {
-  return [
-    ...concepts.flatMap(concept => concept.keywords),
-    ...concepts.flatMap(concept => concept.relatedKeywords),
-  ].map(getPhraseKey);
-}
-
-/** For each facet of `query`, lists the keywords that would explain a match, best first. */
-export function listEvidenceKeys(query: ParsedQuery, index: MoodIndex): string[][] {
-  const { included, referenceFilms } = query;
-  return [
-    ...uniq(included.concepts).map(concept => getKeywordKeys([concept])),
-    ...included.terms.map(term => [
-      term,
-      ...getKeywordKeys(
-        getAssociations(term)
-          .slice(0, 2)
-          .map(({ concept }) => concept),
-      ),
-    ]),
-    ...referenceFilms.map(film => [
-      ...film.keywordKeys,
-      ...getKeywordKeys(getMainConcepts(film, index)),
-    ]),
-  ];
-}
-
-export function sharesWord(firstText: string, secondText: string): boolean {
-  const secondKey = getPhraseKey(secondText);
-  return getPhraseKey(firstText)
-    .split(' ')
-    .some(stem => !isStopWord(stem) && containsPhrase(secondKey, stem));
-}
-
-/** Drops the details that exceed their role's count or repeat a word: "love and first love". */
-function removeRedundantDetails(details: Detail[]): Detail[] {
-  const keptDetails: Detail[] = [];
-  for (const detail of uniqBy(details, 'text')) {
-    const roleCount = keptDetails.filter(({ role }) => role === detail.role).length;
-    const isRepetition = keptDetails.some(({ text }) => sharesWord(text, detail.text));
-    if (roleCount < MAX_COUNT_BY_ROLE[detail.role] && !isRepetition) {
-      keptDetails.push(detail);
-    }
-  }
-  return keptDetails;
+/** Rules out "love and first love", and "grief and a father and son". */
+function canCombineDetails(first: Detail, second: Detail): boolean {
+  const isAmbiguousList =
+    first.role === second.role && `${first.text} ${second.text}`.includes(' and ');
+  return !isAmbiguousList && !sharesWord(first.text, second.text);
 }
 
 /**
- * Returns what to say about `film`, most important first: its best keyword for each facet, then
- * its second best for each, and last its other subjects, which tell similar results apart.
+ * Returns what to say about `film`, most important first: its best evidence for each facet, what
+ * it is about, and then details for the unused roles. Among equally good evidence it prefers what
+ * the reasons before it (`usedDetails`) have said least.
  */
-export function selectDetails(film: IndexedFilm, evidenceKeys: string[][]): Detail[] {
-  const findDetails = (keys: string[]) => compact(keys.map(findDetail));
-  const detailsByFacet = evidenceKeys.map(keys =>
-    findDetails(keys.filter(key => film.keywordKeys.includes(key))),
+export function selectDetails(
+  film: IndexedFilm,
+  facets: FacetEvidence[],
+  usedDetails: Detail[],
+  index: MoodIndex,
+): Detail[] {
+  const countUses = (detail: Detail) =>
+    usedDetails.filter(({ text }) => text === detail.text).length;
+  const detailsByFacet = facets.map(facet =>
+    findFacetDetails(film, facet).flatMap(tier => sortBy(tier, countUses)),
   );
-  const otherSubjects = findDetails(film.keywordKeys).filter(({ role }) => role === 'subject');
-  return removeRedundantDetails([...compact(zip(...detailsByFacet).flat()), ...otherSubjects]);
+  const otherDetails = [...detailsByFacet.flat(), ...findCentralDetails(film, index)];
+
+  const details: Detail[] = [];
+  const countRole = (role: DetailRole) => details.filter(detail => detail.role === role).length;
+  const addFirstSuitable = (candidates: Detail[]) => {
+    const suitableDetail = candidates.find(
+      candidate =>
+        countRole(candidate.role) < MAX_COUNT_BY_ROLE[candidate.role] &&
+        details.every(detail => canCombineDetails(detail, candidate)),
+    );
+    if (suitableDetail) {
+      details.push(suitableDetail);
+    }
+  };
+
+  detailsByFacet.forEach(addFirstSuitable);
+  for (const role of ['subject', 'adjective', 'form', 'setting'] as const) {
+    if (countRole(role) === 0 && (role === 'subject' || details.length < PREFERRED_DETAIL_COUNT)) {
+      addFirstSuitable(otherDetails.filter(detail => detail.role === role));
+    }
+  }
+  if (details.length === 1) {
+    addFirstSuitable(otherDetails);
+  }
+  return details;
 }

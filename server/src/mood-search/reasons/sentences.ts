@@ -1,48 +1,70 @@
-import { compact, upperFirst } from 'lodash-es';
+import { compact, difference, upperFirst } from 'lodash-es';
 
 import type { Detail, DetailRole } from './details.js';
 
-/** The text for each slot of a sentence; empty if the film has no such detail. */
-interface Slots {
-  adjectives: string;
-  noun: string;
-  subjects: string;
-  setting: string;
-  trait: string;
-}
+/** The text for each part of a sentence; empty if the film has no such detail. */
+type Slots = Record<'adjective' | 'noun' | 'subject' | 'setting' | 'trait', string>;
 
-/** Returns a sentence with every filled slot, or false if the slots do not suit the template. */
-type Template = (slots: Slots) => string | false;
+/** A template is used only if it has a slot for every detail. */
+interface Template {
+  requiredRoles: DetailRole[];
+  optionalRoles: DetailRole[];
+  writeText: (slots: Slots) => string;
+}
 
 function joinWords(...parts: string[]): string {
   return compact(parts).join(' ');
 }
 
-function describeFilm({ adjectives, noun }: Slots): string {
-  const description = joinWords(adjectives, noun);
-  return `${/^[aeiou]/i.test(description) ? 'an' : 'a'} ${description}`;
+function addArticle(...parts: string[]): string {
+  const nounPhrase = joinWords(...parts);
+  return `${/^[aeiou]/i.test(nounPhrase) ? 'an' : 'a'} ${nounPhrase}`;
 }
 
 const TEMPLATES: Template[] = [
-  // "A bleak drama about grief, set in the snow"
-  slots => {
-    const { subjects, setting, trait } = slots;
-    const clauses = [subjects && `about ${subjects}`, setting && `set ${setting}`, trait];
-    return joinWords(describeFilm(slots), compact(clauses).join(', '));
+  {
+    // "A bleak drama about grief, set in the snow"
+    requiredRoles: [],
+    optionalRoles: ['adjective', 'form', 'subject', 'setting', 'trait'],
+    writeText: ({ adjective, noun, subject, setting, trait }) =>
+      addArticle(
+        adjective,
+        noun,
+        compact([subject && `about ${subject}`, setting && `set ${setting}`, trait]).join(', '),
+      ),
   },
-  // "Grief and guilt in a bleak drama", "Grief in the snow: a bleak drama"
-  slots => {
-    const { subjects, setting, trait } = slots;
-    const opening = setting ? `${subjects} ${setting}:` : `${subjects} in`;
-    return subjects !== '' && joinWords(opening, describeFilm(slots), trait);
+  {
+    // "A bleak tale of grief in the snow"
+    requiredRoles: ['adjective', 'subject'],
+    optionalRoles: ['setting'],
+    writeText: ({ adjective, subject, setting }) =>
+      addArticle(adjective, 'tale of', subject, setting),
   },
-  // "Bleak and quiet: a drama about grief in the snow"
-  slots => {
-    const { adjectives, subjects, setting, trait } = slots;
-    const opening = `${adjectives.replace(', ', ' and ')}:`;
-    const description = describeFilm({ ...slots, adjectives: '' });
-    const isSuitable = /^\w+, \w+$/.test(adjectives) && subjects !== '' && trait === '';
-    return isSuitable && joinWords(opening, description, 'about', subjects, setting);
+  {
+    // "Grief in a bleak drama"
+    requiredRoles: ['adjective', 'subject'],
+    optionalRoles: ['form', 'trait'],
+    writeText: ({ adjective, noun, subject, trait }) =>
+      joinWords(subject, 'in', addArticle(adjective, noun), trait),
+  },
+  {
+    // "Bleak and quiet: grief in the snow"
+    requiredRoles: ['adjective', 'subject', 'setting'],
+    optionalRoles: [],
+    writeText: ({ adjective, subject, setting }) =>
+      `${adjective.replace(', ', ' and ')}: ${subject} ${setting}`,
+  },
+  {
+    // "A story of grief in the snow"
+    requiredRoles: ['subject', 'setting'],
+    optionalRoles: [],
+    writeText: ({ subject, setting }) => `a story of ${subject} ${setting}`,
+  },
+  {
+    // "A crime drama built around grief"
+    requiredRoles: ['subject'],
+    optionalRoles: ['form'],
+    writeText: ({ noun, subject }) => addArticle(noun, 'built around', subject),
   },
 ];
 
@@ -51,11 +73,16 @@ export function writeSentences(details: Detail[], genreNoun: string): string[] {
   const getTexts = (role: DetailRole) =>
     details.filter(detail => detail.role === role).map(detail => detail.text);
   const slots = {
-    adjectives: getTexts('adjective').join(', '),
+    adjective: getTexts('adjective').join(', '),
     noun: getTexts('form')[0] ?? genreNoun,
-    subjects: getTexts('subject').join(' and '),
+    subject: getTexts('subject').join(' and '),
     setting: getTexts('setting')[0] ?? '',
     trait: getTexts('trait')[0] ?? '',
   };
-  return compact(TEMPLATES.map(template => template(slots))).map(upperFirst);
+  const roles = details.map(detail => detail.role);
+  return TEMPLATES.filter(
+    ({ requiredRoles, optionalRoles }) =>
+      difference(requiredRoles, roles).length === 0 &&
+      difference(roles, requiredRoles, optionalRoles).length === 0,
+  ).map(template => upperFirst(template.writeText(slots)));
 }

@@ -21,7 +21,7 @@ const REQUEST_WORDS = list`absolutely, actually, amazing, awesome, based, best, 
   happen, hello, hey, hi, ideally, incredibly, involve, keep, kind, kinda, know, leave, like, little,
   loads, long, look, lot, made, make, maybe, mood, movie, need, nice, ok, okay, people, perfect,
   perhaps, person, pick, picture, place, please, plenty, plot, prefer, preferably, proper, properly,
-  pure, put, really, recommend, right, say, scene, see, seem, seriously, set, show, slightly, sort,
+  pure, put, really, recommend, right, say, scene, see, seem, set, show, slightly, sort,
   start, story, stuff, style, suggest, super, take, tale, tell, thanks, theme, thing, time, today,
   tonight, totally, truly, try, turn, type, utterly, vibe, wanna, want, watch, way, well`;
 

@@ -24,8 +24,9 @@ const UNSTEMMED_WORDS = new Set(list`affecting, aging, alienated, amusing, angel
   belonging, biting, boxing, challenging, chilling, crushing, decadent, depressing, devastating,
   draining, exciting, expecting, gaming, gifted, gripping, grounded, gunfighter, haunting, heroine,
   hooked, humane, lonely, longing, lovely, loving, marines, missing, moving, outsider, painterly,
-  parenting, philosopher, photographer, prisoner, racing, stirring, stoned, sweeping, touching,
-  training, tripping, twisted, wedding, widower, witnessed, witnesses, witnessing, wronged`);
+  parenting, philosopher, photographer, prisoner, racing, stirring, stoned, surprising, sweeping,
+  touching, training, tripping, twisted, wedding, widower, witnessed, witnesses, witnessing,
+  wronged`);
 
 /**
  * Lower-cases `text`, removes accents, apostrophes and symbols, and separates the remaining words

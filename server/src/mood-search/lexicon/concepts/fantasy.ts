@@ -4,7 +4,9 @@ import type { Concept } from '../concept.js';
 export const FANTASY: Concept[] = [
   {
     id: 'magic',
-    phrases: list`magic, magical, wizard, sorcery, sorcerer, spells, wizardry, wands, enchantment`,
+    phrases: list`magic, magical, wizard, sorcery, sorcerer, spells, wizardry, wands, enchantment,
+      cast spells, hocus pocus`,
+    hints: list`potions, conjure, cauldron, charms, mage`,
     keywords: list`magic, magical, wizard, sorcery, sorcerer, spells, school of witchcraft,
       magical creature, magical object`,
     relatedKeywords: list`witch, fantasy world, fairy, curse, genie, wish, enchant`,
@@ -20,7 +22,8 @@ export const FANTASY: Concept[] = [
   {
     id: 'sword-and-sorcery',
     phrases: list`sword and sorcery, high fantasy, epic fantasy, swords and magic,
-      dungeons and dragons, tolkien, middle earth`,
+      dungeons and dragons, tolkien, middle earth, dark lord, chosen one, slay the dragon`,
+    hints: list`dwarves, realm, swords, fellowship, lore, goblins`,
     keywords: list`sword and sorcery, high fantasy, dragon, elves`,
     relatedKeywords: list`wizard, dwarf, quest, kingdom, sword, barbarian, orcs, troll, warrior,
       prophecy`,

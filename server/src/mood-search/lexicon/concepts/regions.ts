@@ -26,7 +26,8 @@ export const REGIONS: Concept[] = [
   },
   {
     id: 'britain',
-    phrases: list`british, britain, england, english, uk, brit`,
+    phrases: list`british, britain, england, uk, brit`,
+    hints: list`english`,
     keywords: list`british, britain, england, london, northern england, united kingdom,
       great britain`,
     relatedKeywords: list`yorkshire, scotland, wales, english countryside, british pub, cornwall`,

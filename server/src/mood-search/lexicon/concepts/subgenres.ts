@@ -5,7 +5,9 @@ export const SUBGENRES: Concept[] = [
   {
     id: 'superhero',
     phrases: list`superhero, super hero, superheroes, superpowers, super power, capes,
-      caped crusader, marvel, dc, masked hero, spandex, costumed`,
+      caped crusader, marvel, dc, masked hero, spandex, costumed, save the city, save the world,
+      saves the day, special abilities`,
+    hints: list`cape, mask, villain, tights, abilities`,
     keywords: list`superhero, superpowers, super power, superhero team, marvel cinematic universe,
       masked vigilante`,
     relatedKeywords: list`based on comic, super villain, secret identity, mutant, origin story,
@@ -22,8 +24,9 @@ export const SUBGENRES: Concept[] = [
   {
     id: 'true-story',
     phrases: list`true story, based on true story, true events, real events, actual events,
-      real life, really happened, actually happened, real story, fact based, real people,
-      stranger than fiction`,
+      real life, actually happened, real story, fact based, real people, stranger than fiction,
+      ripped from the headlines, not made up, cant believe its true`,
+    hints: list`actual, facts, true, real`,
     keywords: list`true story, based on true story, based on real person, docudrama`,
     relatedKeywords: list`biography, historical figure, historical event,
       based on memoir or autobiography, true crime`,
@@ -82,7 +85,8 @@ export const SUBGENRES: Concept[] = [
   {
     id: 'disaster',
     phrases: list`disaster, disaster movie, natural disaster, catastrophe, mass destruction,
-      cities destroyed, mother nature`,
+      cities destroyed, mother nature, everything gets destroyed, nature fights back`,
+    hints: list`crumble, eruption, sinking, collapse, debris, evacuate`,
     keywords: list`disaster, disaster movie, natural disaster, catastrophe, earthquake, tsunami,
       volcano, tornado, cataclysm`,
     relatedKeywords: list`flood, asteroid, hurricane, comet, shipwreck, destruction, storm,

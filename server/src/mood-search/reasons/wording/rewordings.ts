@@ -14,7 +14,8 @@ export const REWORDINGS = {
     wuxia: 'wuxia',
   },
   form: {
-    biography: 'life story',
+    biography: 'biography',
+    underdog: 'underdog story',
   },
   subject: {
     'brother brother relationship': 'brothers',
@@ -56,11 +57,12 @@ export const REWORDINGS = {
     'rural area': 'in the countryside',
     'southern usa': 'in the American South',
     underwater: 'underwater',
-    'behind enemy lines': 'behind enemy lines',
   },
   trait: {
     'based on novel or book': 'based on a book',
     'based on play or musical': 'adapted from the stage',
     'breaking the fourth wall': 'that breaks the fourth wall',
+    halloween: 'for Halloween',
+    "valentine's day": "for Valentine's Day",
   },
 };

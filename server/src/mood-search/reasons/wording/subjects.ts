@@ -48,7 +48,7 @@ export const HUMAN_SUBJECTS = list`abuse, addiction, adolescence, adoption, adul
   a teacher, teamwork, technology, teen angst, a teenage boy, a teenage crush, a teenage girl,
   teenage love, teenage pregnancy, teenage rebellion, a teenage romance, teenagers,
   terminal illness, therapy, a totalitarian regime, totalitarianism, a toxic relationship,
-  tradition, tragic love, trauma, a troubled past, true love, twins, an underdog, unemployment,
+  tradition, tragic love, trauma, a troubled past, true love, twins, unemployment,
   an unhappy marriage, an unlikely friendship, unrequited love, the upper class, wealth,
   a wealthy family, a wedding, a whistleblower, a widow, a widower, a workaholic, the working class,
   young love`;
@@ -62,7 +62,7 @@ export const PLOT_SUBJECTS = list`abuse of power, alien contact, an alien invasi
   a bank heist, bank robbers, a bank robbery, battle, betrayal, black magic, blackmail, a body swap,
   a bounty hunter, brutality, buddy cops, cannibals, a chase, children in wartime,
   the Christmas spirit, the CIA, a civil war, cloning, a cold case, a con artist, a con man,
-  a conspiracy, a contract killer, a cop, corruption, a court case, a cover-up, cowboys, a creature,
+  a conspiracy, a contract killer, a cop, corruption, a court case, a cover-up, cowboys,
   a crime boss, a crime family, the criminal underworld, a cult, a curse, cyborgs, D-Day,
   a death game, the death penalty, deception, demonic possession, demons, a detective, the devil,
   a diamond heist, dinosaurs, a dirty cop, a disappearance, a disaster, a doppelgänger,

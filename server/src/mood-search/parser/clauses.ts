@@ -9,13 +9,16 @@ const NEGATION_STEMS = list`no, not, nothing, none, never, without, neither, nor
 const CONTRAST_STEMS = list`but, just, yet, still, only, though, although, instead, rather, more,
   because`.map(stemWord);
 
-/** These end a negation once it has an object: "no gore, a not too sad film about friendship". */
+/** These end a negation once it has an object: "a not too sad film about friendship". */
 const TOPIC_STEMS = list`about, with, for, set, where, that, film, movie, story`.map(stemWord);
 
-/** Reduces other constructions to a negation word or a clause boundary. */
+/** Reduces other constructions to a negation word, a clause boundary or nothing. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
+  // "I would love something scary" asks for no love story.
+  [/\b(i|we|she|he|they|would) (really |just )?(loves?|adores?|thinks?|hope|guess|enjoys?)\b/g, ''],
+  [/\bdying (for|to)\b/g, ''],
   [/\b(anything but|other than|rather than|instead of|(sick|tired|bored|enough) of)\b/g, 'not'],
-  [/\b((cant|cannot) (stand|handle|face|do|take|deal with)|(light|low|easy) on)\b/g, 'not'],
+  [/\b((cant|cannot) (stand|handle|face|do|take|deal with)|(light|low) on)\b/g, 'not'],
   [/\b(gore|violence|romance|sex|blood|drama) free\b/g, ', no $1 ,'],
   [/\bnon (?!stop|linear|fiction|english|binary)(\w+)/g, ', not $1 ,'],
   [/\bnothing but\b/g, 'only'],
@@ -53,7 +56,7 @@ function markClause(keys: string[]): QueryPhrase[] {
 }
 
 /** Returns the content phrases of normalized `text`. A negation lasts to the end of its clause. */
-export function markNegatedPhrases(text: string): QueryPhrase[] {
+export function parseClauses(text: string): QueryPhrase[] {
   return REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
