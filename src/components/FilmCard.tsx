@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  flexiblePoster: { flexGrow: 1, minHeight: 96 },
+  flexiblePoster: { flexGrow: 1, minHeight: 72 },
   badges: {
     flexDirection: 'row-reverse',
     alignItems: 'flex-start',

@@ -36,6 +36,7 @@ export function useMoodSearch() {
       if (toApiError(searchError).code !== 'search_quota_exhausted') {
         throw searchError;
       }
+      unansweredRequest.current = null;
       void refetchQuota();
       navigation.navigate('Paywall');
     }
@@ -46,12 +47,14 @@ export function useMoodSearch() {
       return;
     }
     Keyboard.dismiss();
+    const query = normalizeQuery(text);
+    const isRetry = unansweredRequest.current?.query === query;
     if (access.kind === 'guest') {
       navigation.navigate('SignIn');
-    } else if (access.kind === 'exhausted') {
+    } else if (access.kind === 'exhausted' && !isRetry) {
       navigation.navigate('Paywall');
     } else {
-      runTask(() => sendQuery(normalizeQuery(text)));
+      runTask(() => sendQuery(query));
     }
   }
 
