@@ -10,7 +10,7 @@ import type { Film, Provider, ProviderList } from './schemas.js';
 const PROVIDER_LIST_MAX_AGE_MS = 24 * 60 * 60 * 1_000;
 
 // The app's request timeout is 10 s. A refresh that outlasts these continues in the background.
-const CACHED_REFRESH_TIMEOUT_MS = 1_000;
+const CACHED_REFRESH_TIMEOUT_MS = 300;
 const UNCACHED_REFRESH_TIMEOUT_MS = 5_000;
 
 export async function getFilm({ pool }: Dependencies, tmdbId: number): Promise<Film> {

@@ -1,6 +1,6 @@
-import type { RequestHandler } from 'express';
-import { noop, times } from 'lodash-es';
-import { beforeEach, describe, expect, it } from 'vitest';
+import type { RequestHandler, Response } from 'express';
+import { times } from 'lodash-es';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
 import { replaceOffers } from '../../src/films/provider-queries.js';
 import { TEST_START_TIME } from '../support/clock.js';
@@ -38,6 +38,12 @@ beforeEach(async () => {
 
 function requestList(country = 'US') {
   return user.api.get(`/v1/films/${filmId}/providers`).query({ country });
+}
+
+/** On a slow machine, the cached list answers until the refresh has finished. */
+function pollList(country = 'US') {
+  const getList = async (): Promise<unknown> => (await requestList(country)).body;
+  return expect.poll(getList, { timeout: 30_000 });
 }
 
 describe('without a cached list', () => {
@@ -124,23 +130,23 @@ describe('with a cached list', () => {
       server.clock.advanceTime({ hours: 24, seconds: 1 });
     });
 
-    it('returns the refetched list', async () => {
-      const response = await requestList().expect(200);
+    // A refresh can outlast its request, and must not reach the next test's handlers.
+    afterEach(() => server.providerRefresher.refreshOffers(filmId));
 
-      expect(response.body).toMatchObject({
+    it('refetches the list', async () => {
+      await pollList().toMatchObject({
         stream: ['Hulu'],
         fetchedAt: server.clock.now().toISOString(),
       });
     });
 
     it('drops the offers of a country that TMDB no longer lists', async () => {
-      const response = await requestList('GB').expect(200);
-
-      expect(response.body.stream).toEqual([]);
+      await pollList('GB').toMatchObject({ stream: [] });
     });
 
     it('makes one TMDB call for a burst of requests from several countries', async () => {
       await Promise.all(times(30, index => requestList(index % 2 ? 'US' : 'GB').expect(200)));
+      await pollList().toMatchObject({ stream: ['Hulu'] });
 
       expect(tmdb.requests).toHaveLength(1);
     });
@@ -154,22 +160,23 @@ describe('with a cached list', () => {
     });
 
     it('returns the cached list until a slow response from TMDB arrives', async () => {
-      tmdb.setHandlers(noop);
+      const tmdbResponse = new Promise<Response>(resolve => {
+        tmdb.setHandlers((_request, response) => {
+          resolve(response);
+        });
+      });
 
-      const responseBefore = await requestList().expect(200);
-      await expect.poll(() => tmdb.requests, { timeout: 30_000 }).toHaveLength(1);
-      tmdb.requests[0]?.res?.json(HULU_RESPONSE);
-      await server.providerRefresher.refreshOffers(filmId);
-      const responseAfter = await requestList().expect(200);
+      const cachedResponse = await requestList().expect(200);
+      (await tmdbResponse).json(HULU_RESPONSE);
 
-      expect(responseBefore.body.stream).toEqual(['Netflix']);
-      expect(responseAfter.body.stream).toEqual(['Hulu']);
+      expect(cachedResponse.body.stream).toEqual(['Netflix']);
+      await pollList().toMatchObject({ stream: ['Hulu'] });
     });
 
     it('does not call TMDB again right after a failure', async () => {
       tmdb.setHandlers(respondWithStatus(401));
+      await server.providerRefresher.refreshOffers(filmId);
 
-      await requestList().expect(200);
       await requestList().expect(200);
 
       expect(tmdb.requests).toHaveLength(1);
@@ -177,12 +184,11 @@ describe('with a cached list', () => {
 
     it('calls TMDB again 10 seconds after a failure', async () => {
       tmdb.setHandlers(respondWithStatus(401), respondWithJson(HULU_RESPONSE));
-      await requestList().expect(200);
+      await server.providerRefresher.refreshOffers(filmId);
+
       server.clock.advanceTime({ seconds: 10 });
 
-      const response = await requestList().expect(200);
-
-      expect(response.body.stream).toEqual(['Hulu']);
+      await pollList().toMatchObject({ stream: ['Hulu'] });
     });
   });
 });
