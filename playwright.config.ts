@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import { TIME_ZONE } from './e2e/support/clock';
 import { API_PORT, API_URL, APP_PORT, APP_URL, EXPORT_DIRECTORY } from './e2e/support/environment';
 
 function findChromium(): string {
@@ -27,7 +28,7 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: TIME_ZONE,
     launchOptions: { executablePath: findChromium() },
     screenshot: 'only-on-failure',
   },
