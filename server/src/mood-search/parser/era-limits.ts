@@ -17,9 +17,13 @@ const DECADES_BY_WORD = new Map([
   ['noughties', 2000],
 ]);
 
-/** "80s" or "eighties", unless it is an age: "in her 30s". */
+const DECADE_PART = '(?:(?:early|mid|late) )';
+
+/** "In her 30s" is an age. */
+const NOT_AN_AGE = String.raw`(?<!\b(?:my|your|his|her|their|our) ${DECADE_PART}?)`;
+
 const SHORT_DECADE_PATTERN = new RegExp(
-  String.raw`(?<!\b(?:my|your|his|her|their|our) (?:early |mid |late )?)\b(?:\d0s|${[...DECADES_BY_WORD.keys()].join('|')})\b`,
+  String.raw`${NOT_AN_AGE}\b(?:\d0s|${[...DECADES_BY_WORD.keys()].join('|')})\b`,
   'g',
 );
 
@@ -31,10 +35,16 @@ const YEAR_OFFSETS_BY_PART = new Map([
 
 const YEAR = String.raw`(?:19|20)\d\d`;
 const DECADE = String.raw`(?:19\d|20[0-2])0`;
-const RELEASED = '(?:(?:made|released) )?';
+const RELEASED = '(?:(?:made|released) )?(?:(?:from|in) )?';
+const BEFORE = '(?:before|pre|older than|earlier than|prior to)';
+const AFTER = '(?:after|post|newer than|later than)';
+const FEW = '(?<few>few|five|couple of)';
 
 /** "Set in the 1920s" describes the story, so the decade remains in the query as a keyword. */
-const NOT_A_SETTING = '(?<!(?:set|place) (?:in|during) (?:the )?(?:early |mid |late )?)';
+const NOT_A_SETTING = `(?<!(?:set|place) (?:in|during) (?:the )?${DECADE_PART}?)`;
+
+const FIRST_DECADE = `(?:the )?(?:(?<part>early|mid|late) )?${NOT_A_SETTING}(?<decade>${DECADE})s`;
+const SECOND_DECADE = `(?: (?:or |and |to )?(?:the )?(?<otherDecade>${DECADE})s)`;
 
 /** Rewrites "80s" and "eighties" as "1980s", which is also TMDB's keyword for that setting. */
 export function expandDecades(text: string): string {
@@ -55,18 +65,18 @@ function getDecadeFilter(groups: Partial<Record<string, string>>): FilmFilter {
 export const ERA_RULES: LimitRule[] = [
   {
     // "between 1990 and 1995", "1990-1995"
-    pattern: `${RELEASED}(?:between |from )?(?<from>${YEAR}) (?:and |to )?(?<to>${YEAR})`,
+    pattern: `${RELEASED}(?:between )?(?<from>${YEAR}) (?:and |to )?(?<to>${YEAR})`,
     getFilter: ({ from, to }) => ({ fromYear: Number(from), toYear: Number(to) }),
   },
   {
     // "before 1970", "nothing older than the 1990s"
-    pattern: `${NEGATION}?${RELEASED}(?:from )?(?:before|pre|older than|earlier than|prior to) (?:the )?(?<year>${YEAR})s?`,
+    pattern: `${NEGATION}?${RELEASED}${BEFORE} (?:the )?(?<year>${YEAR})s?`,
     getFilter: ({ negation, year }) =>
       negation ? { fromYear: Number(year) } : { toYear: Number(year) - 1 },
   },
   {
     // "after 2010", "nothing newer than the 1980s"
-    pattern: `${NEGATION}?${RELEASED}(?:from )?(?:after|post|newer than|later than) (?:the )?(?<year>${YEAR})(?<plural>s)?`,
+    pattern: `${NEGATION}?${RELEASED}${AFTER} (?:the )?(?<year>${YEAR})(?<plural>s)?`,
     getFilter: ({ negation, year, plural }) => {
       const lastYear = Number(year) + (plural ? 9 : 0);
       return negation ? { toYear: lastYear } : { fromYear: lastYear + 1 };
@@ -86,7 +96,7 @@ export const ERA_RULES: LimitRule[] = [
   },
   {
     // "from the 1980s", "late 1990s", "1970s or 1980s", "not from the 1980s"
-    pattern: `${NEGATION}?${RELEASED}(?:from |in )?(?:the )?(?:(?<part>early|mid|late) )?${NOT_A_SETTING}(?<decade>${DECADE})s(?: (?:or |and |to )?(?:the )?(?<otherDecade>${DECADE})s)?`,
+    pattern: `${NEGATION}?${RELEASED}${FIRST_DECADE}${SECOND_DECADE}?`,
     getFilter: getDecadeFilter,
   },
   {
@@ -95,7 +105,7 @@ export const ERA_RULES: LimitRule[] = [
   },
   {
     // "the last 5 years", "the past decade"
-    pattern: String.raw`(?:last|past) (?:(?<yearCount>\d+) years|(?<few>few|five|couple of) years|ten years|decade)`,
+    pattern: String.raw`(?:last|past) (?:(?:(?<yearCount>\d+)|${FEW}|ten) years|decade)`,
     getFilter: ({ yearCount, few }, currentYear) => ({
       fromYear: currentYear - Number(yearCount ?? (few ? 5 : 10)),
     }),

@@ -98,7 +98,8 @@ export function extractReferenceFilms(
       findTitle(words, index, isAnnounced, titleIndex);
     if (match) {
       referenceFilms.push(match.film);
-      remainingText = `${remainingText.replace(TITLE_INTRODUCTION_PATTERN, '').trim()} ${CLAUSE_SEPARATOR}`;
+      const precedingText = remainingText.replace(TITLE_INTRODUCTION_PATTERN, '').trim();
+      remainingText = `${precedingText} ${CLAUSE_SEPARATOR}`;
       index = match.endIndex;
     } else {
       remainingText = [remainingText, words[index]].join(' ').trim();

@@ -24,7 +24,8 @@ const NUMBERS_BY_WORD = new Map([
 
 const NUMBER = String.raw`\d+(?:\.\d+)?|${[...NUMBERS_BY_WORD.keys()].join('|')}`;
 const MINUTE_UNIT = ' ?(?:minutes?|mins?|m)';
-const HOURS = `(?<hours>${NUMBER})(?<half> and a half)? ?(?:hours?|hrs?|h)(?<trailingHalf> and a half)?`;
+const HOUR_UNIT = ' ?(?:hours?|hrs?|h)';
+const HOURS = `(?<hours>${NUMBER})(?<half> and a half)?${HOUR_UNIT}(?<trailingHalf> and a half)?`;
 const EXTRA_MINUTES = String.raw`(?: ?(?<extraMinutes>[0-5]\d)(?:${MINUTE_UNIT})?)`;
 const DURATION = `(?:${HOURS}${EXTRA_MINUTES}?|(?<minutes>${NUMBER})${MINUTE_UNIT})`;
 const BELOW = 'under|below|less than|shorter than|at most|up to|within|max|maximum';

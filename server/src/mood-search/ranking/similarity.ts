@@ -27,7 +27,7 @@ const ERA_HALF_LIFE_YEARS = 15;
 /** Shared keywords with this total IDF, about two rare ones, get half of the keyword part. */
 const KEYWORD_HALF_SATURATION_IDF = 12;
 
-/** The cosine of the films' concept scores, so a film with a bit of everything resembles nothing. */
+/** The cosine of the concept scores, so a film with a bit of everything resembles nothing. */
 function scoreSharedConcepts(referenceFilm: IndexedFilm, index: MoodIndex): FilmScores {
   const { films, conceptNorms } = index;
   const dotProducts = new Float32Array(films.length);

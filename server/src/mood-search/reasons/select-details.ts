@@ -25,8 +25,8 @@ function canCombineDetails(first: Detail, second: Detail): boolean {
 
 /**
  * Returns what to say about `film`, most important first: its best evidence for each facet, what
- * it is about, and then details for the unused roles. Among equally good evidence it prefers what
- * the reasons before it (`usedDetails`) have said least.
+ * it is about, and then details for the unused roles. Among equally good evidence it prefers an
+ * unused role, and then what the reasons before it (`usedDetails`) have said least.
  */
 export function selectDetails(
   film: IndexedFilm,
@@ -34,15 +34,10 @@ export function selectDetails(
   usedDetails: Detail[],
   index: MoodIndex,
 ): Detail[] {
-  const countUses = (detail: Detail) =>
-    usedDetails.filter(({ text }) => text === detail.text).length;
-  const detailsByFacet = facets.map(facet =>
-    findFacetDetails(film, facet).flatMap(tier => sortBy(tier, countUses)),
-  );
-  const otherDetails = [...detailsByFacet.flat(), ...findCentralDetails(film, index)];
-
   const details: Detail[] = [];
   const countRole = (role: DetailRole) => details.filter(detail => detail.role === role).length;
+  const countUses = (detail: Detail) =>
+    usedDetails.filter(({ text }) => text === detail.text).length;
   const addFirstSuitable = (candidates: Detail[]) => {
     const suitableDetail = candidates.find(
       candidate =>
@@ -54,7 +49,14 @@ export function selectDetails(
     }
   };
 
-  detailsByFacet.forEach(addFirstSuitable);
+  const tiersByFacet = facets.map(facet => findFacetDetails(film, facet));
+  for (const tiers of tiersByFacet) {
+    addFirstSuitable(
+      tiers.flatMap(tier => sortBy(tier, detail => countRole(detail.role), countUses)),
+    );
+  }
+
+  const otherDetails = [...tiersByFacet.flat(2), ...findCentralDetails(film, index)];
   for (const role of ['subject', 'adjective', 'form', 'setting'] as const) {
     if (countRole(role) === 0 && (role === 'subject' || details.length < PREFERRED_DETAIL_COUNT)) {
       addFirstSuitable(otherDetails.filter(detail => detail.role === role));

@@ -49,7 +49,7 @@ const TEMPLATES: Template[] = [
   },
   {
     // "Bleak and quiet: grief in the snow"
-    requiredRoles: ['adjective', 'subject', 'setting'],
+    requiredRoles: ['adjective', 'adjective', 'subject', 'setting'],
     optionalRoles: [],
     writeText: ({ adjective, subject, setting }) =>
       `${adjective.replace(', ', ' and ')}: ${subject} ${setting}`,
@@ -68,6 +68,15 @@ const TEMPLATES: Template[] = [
   },
 ];
 
+function fitsTemplate(roles: DetailRole[], { requiredRoles, optionalRoles }: Template): boolean {
+  const countRole = (list: DetailRole[], role: DetailRole) =>
+    list.filter(item => item === role).length;
+  return (
+    requiredRoles.every(role => countRole(roles, role) >= countRole(requiredRoles, role)) &&
+    difference(roles, requiredRoles, optionalRoles).length === 0
+  );
+}
+
 /** Returns each way to say all of `details`. `genreNoun` is used unless a detail names the form. */
 export function writeSentences(details: Detail[], genreNoun: string): string[] {
   const getTexts = (role: DetailRole) =>
@@ -80,9 +89,7 @@ export function writeSentences(details: Detail[], genreNoun: string): string[] {
     trait: getTexts('trait')[0] ?? '',
   };
   const roles = details.map(detail => detail.role);
-  return TEMPLATES.filter(
-    ({ requiredRoles, optionalRoles }) =>
-      difference(requiredRoles, roles).length === 0 &&
-      difference(roles, requiredRoles, optionalRoles).length === 0,
-  ).map(template => upperFirst(template.writeText(slots)));
+  return TEMPLATES.filter(template => fitsTemplate(roles, template)).map(template =>
+    upperFirst(template.writeText(slots)),
+  );
 }
