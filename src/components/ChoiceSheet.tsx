@@ -37,6 +37,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 export function ChoiceSheet({ title, choices, onDismiss }: ChoiceSheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const hasChosen = useRef(false);
 
   useEffect(() => {
     sheetRef.current?.present();
@@ -48,8 +49,12 @@ export function ChoiceSheet({ title, choices, onDismiss }: ChoiceSheetProps) {
   }, []);
 
   function selectChoice(choice: Choice): void {
-    sheetRef.current?.dismiss();
-    choice.onPress();
+    // The rows stay tappable while the sheet closes.
+    if (!hasChosen.current) {
+      hasChosen.current = true;
+      sheetRef.current?.dismiss();
+      choice.onPress();
+    }
   }
 
   return (

@@ -2,17 +2,15 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
 import type { FilmSummary } from '@/api/generated';
+import { TAP_LOCK_MS } from '@/constants/interaction';
 import type { Matchup } from '@/utils/bracket';
-
-/** Taps are ignored for this long after a pick, so that a double tap cannot decide two rounds. */
-const PICK_LOCK_MS = 300;
 
 interface RecentPick {
   matchup: Matchup<FilmSummary>;
   chosenFilmId: number;
 }
 
-/** Reports a pick at once, and keeps its matchup on screen while the pick animates. */
+/** Reports a pick at once, then keeps its matchup on screen and ignores taps while it animates. */
 export function useDisplayedMatchup(
   currentMatchup: Matchup<FilmSummary> | undefined,
   onPick: (filmId: number) => void,
@@ -23,7 +21,7 @@ export function useDisplayedMatchup(
     if (!recentPick) {
       return;
     }
-    const timeout = setTimeout(() => setRecentPick(null), PICK_LOCK_MS);
+    const timeout = setTimeout(() => setRecentPick(null), TAP_LOCK_MS);
     return () => clearTimeout(timeout);
   }, [recentPick]);
 

@@ -25,7 +25,13 @@ export function CountryPickerPage({ navigation }: PageProps<'CountryPicker'>) {
 
   return (
     <Screen header={<StackHeader exit="close" title="Where do you watch?" />}>
-      <SearchField label="Search countries" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        role="searchbox"
+        autoCorrect={false}
+        label="Search countries"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <ScreenList
         data={countries}
         keyExtractor={({ code }) => code}

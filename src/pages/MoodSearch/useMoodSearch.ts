@@ -48,6 +48,10 @@ export function useMoodSearch() {
     }
     Keyboard.dismiss();
     const query = normalizeQuery(text);
+    // Its results are already shown, so a second tap must not use quota or open Paywall.
+    if (shownSearch?.query === query) {
+      return;
+    }
     const isRetry = unansweredRequest.current?.query === query;
     if (access.kind === 'guest') {
       navigation.navigate('SignIn');

@@ -23,7 +23,13 @@ export function ServiceList({ providers }: { providers: Provider[] }) {
 
   return (
     <>
-      <SearchField label="Search services" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        role="searchbox"
+        autoCorrect={false}
+        label="Search services"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <ScreenList
         data={providers.filter(({ name }) => matchesSearchText(name, searchText))}
         keyExtractor={({ id }) => String(id)}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { DateTime } from 'luxon';
 import tw from 'twrnc';
 
 import { Button } from '@/components/Button';
@@ -9,6 +10,14 @@ import { selectEntitlement, selectIsPro } from '@/store/entitlement/slice';
 import { formatDay } from '@/utils/dateText';
 
 import { useSubscriptionManager } from './useSubscriptionManager';
+
+function formatRenewal(expiresAt: string, inTrial: boolean, localTime: DateTime): string {
+  // Pro outlasts `expiresAt` only during the offline grace period.
+  if (Date.parse(expiresAt) < localTime.toMillis()) {
+    return 'Connect to confirm your renewal';
+  }
+  return `${inTrial ? 'Free trial, renews' : 'Renews'} ${formatDay(expiresAt, localTime)}`;
+}
 
 export function SubscriptionRow() {
   const navigation = useNavigation();
@@ -31,7 +40,7 @@ export function SubscriptionRow() {
     <ListRow
       icon="creation"
       label={`Pro · ${plan}`}
-      description={`${inTrial ? 'Free trial, renews' : 'Renews'} ${formatDay(expiresAt, localTime)}`}
+      description={formatRenewal(expiresAt, inTrial, localTime)}
       accessory={
         <Button variant="link" label="Manage" onPress={openSubscriptionManager} style={tw`px-0`} />
       }

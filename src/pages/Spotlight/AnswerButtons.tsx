@@ -17,10 +17,11 @@ interface AnswerButtonsProps {
   films: Film[];
   /** Undefined until the round is answered. */
   answer: SpotlightAnswer | undefined;
+  isLocked: boolean;
   onAnswer: (filmId: number) => void;
 }
 
-export function AnswerButtons({ films, answer, onAnswer }: AnswerButtonsProps) {
+export function AnswerButtons({ films, answer, isLocked, onAnswer }: AnswerButtonsProps) {
   const isCompact = useIsCompactScreen();
   return (
     <View style={styles.list}>
@@ -32,7 +33,7 @@ export function AnswerButtons({ films, answer, onAnswer }: AnswerButtonsProps) {
             variant="secondary"
             label={title}
             icon={mark?.icon}
-            isDisabled={answer !== undefined}
+            isDisabled={isLocked || answer !== undefined}
             onPress={() => onAnswer(tmdbId)}
             style={[styles.button, isCompact && styles.compactButton, mark?.style]}
           />

@@ -36,8 +36,16 @@ interface SpotlightGameProps {
 }
 
 export function SpotlightGame({ nightlySet, onPlayAgain }: SpotlightGameProps) {
-  const { puzzles, answers, roundIndex, isWidened, widenCrop, submitAnswer, advanceRound } =
-    useSpotlightGame(nightlySet);
+  const {
+    puzzles,
+    answers,
+    roundIndex,
+    isWidened,
+    isLocked,
+    widenCrop,
+    submitAnswer,
+    advanceRound,
+  } = useSpotlightGame(nightlySet);
   const cropSize = Math.round(useWindowDimensions().height * (useIsCompactScreen() ? 0.25 : 0.31));
   const puzzle = puzzles[roundIndex];
   const answer = answers[roundIndex];
@@ -77,7 +85,7 @@ export function SpotlightGame({ nightlySet, onPlayAgain }: SpotlightGameProps) {
             variant="text"
             icon="arrow-expand-all"
             label={isWidened ? 'Widened: 1 point' : 'Widen (1 point instead of 3)'}
-            isDisabled={isWidened}
+            isDisabled={isWidened || isLocked}
             onPress={widenCrop}
           />
         )}
@@ -88,6 +96,7 @@ export function SpotlightGame({ nightlySet, onPlayAgain }: SpotlightGameProps) {
       <AnswerButtons
         films={nightlySet.films}
         answer={answer}
+        isLocked={isLocked}
         onAnswer={filmId => submitAnswer(puzzle.target.tmdbId, filmId)}
       />
     </ScrollScreen>

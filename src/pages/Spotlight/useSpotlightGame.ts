@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { TAP_LOCK_MS } from '@/constants/interaction';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { NightlySetView } from '@/store/nightlySets/selectors';
 import { recordSpotlightGame } from '@/store/nightlySets/thunks';
@@ -17,6 +18,13 @@ export function useSpotlightGame({ dateKey, films }: NightlySetView) {
   const [answers, setAnswers] = useState<SpotlightAnswer[]>([]);
   const [roundIndex, setRoundIndex] = useState(0);
   const [isWidened, setIsWidened] = useState(false);
+  const [unlockedRoundIndex, setUnlockedRoundIndex] = useState<number>();
+
+  // A round's buttons appear under the finger that started it.
+  useEffect(() => {
+    const timeout = setTimeout(() => setUnlockedRoundIndex(roundIndex), TAP_LOCK_MS);
+    return () => clearTimeout(timeout);
+  }, [roundIndex]);
 
   function submitAnswer(targetFilmId: number, answerFilmId: number): void {
     const nextAnswers = [...answers, { targetFilmId, answerFilmId, widened: isWidened }];
@@ -36,7 +44,14 @@ export function useSpotlightGame({ dateKey, films }: NightlySetView) {
     setIsWidened(false);
   }
 
-  const widenCrop = () => setIsWidened(true);
-
-  return { puzzles, answers, roundIndex, isWidened, widenCrop, submitAnswer, advanceRound };
+  return {
+    puzzles,
+    answers,
+    roundIndex,
+    isWidened,
+    isLocked: unlockedRoundIndex !== roundIndex,
+    widenCrop: () => setIsWidened(true),
+    submitAnswer,
+    advanceRound,
+  };
 }
