@@ -13,7 +13,6 @@ import { completeGauntlet, pickFilm } from './support/gauntlet';
 import { swipeLeft } from './support/gestures';
 import { getQueryField, submitQuery, waitForResults } from './support/moodSearch';
 import { setAirplaneMode } from './support/network';
-import { enableReminder } from './support/reminders';
 import {
   fetchEntitlement,
   fetchNightlySet,
@@ -21,12 +20,12 @@ import {
   fetchSavedFilms,
 } from './support/server';
 import {
-  chooseCountry,
   confirmAccountDeletion,
   continueAsGuest,
   signIn,
   waitForPendingSet,
 } from './support/session';
+import { chooseCountry, enableReminder } from './support/settings';
 import { playSpotlight } from './support/spotlight';
 import { openPaywall, purchasePlan } from './support/subscription';
 

@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, openTab, tapButton } from './support/controls';
 import { getProviderLinks } from './support/films';
 import { expect, test } from './support/fixtures';
 import { completeGauntlet } from './support/gauntlet';
-import { chooseCountry, continueAsGuest } from './support/session';
-
-/** Starts on My services, and closes it. */
-async function chooseServices(page: Page, serviceNames: string[]): Promise<void> {
-  for (const name of serviceNames) {
-    await page.getByRole('checkbox', { name, exact: true }).tap();
-  }
-  await tapButton(page, 'Done');
-}
+import { continueAsGuest } from './support/session';
+import { chooseCountry, chooseServices } from './support/settings';
 
 test("tonight's four come from the chosen services, and their cards name them", async ({
   page,

@@ -10,9 +10,9 @@ import {
 } from './support/fakeServices';
 import { expect, test } from './support/fixtures';
 import { completeGauntlet } from './support/gauntlet';
-import { enableReminder } from './support/reminders';
 import { fetchUser } from './support/server';
 import { continueAsGuest } from './support/session';
+import { enableReminder } from './support/settings';
 
 async function getNextReminderTime(page: Page): Promise<string | undefined> {
   return (await getScheduledReminderTimes(page))[0];

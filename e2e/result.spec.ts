@@ -1,18 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getHeading, tapButton } from './support/controls';
 import { getSharedMessage } from './support/fakeServices';
 import { getProviderLinks } from './support/films';
 import { expect, test } from './support/fixtures';
-import { completeGauntlet, pickEveryRound } from './support/gauntlet';
+import { completeGauntlet, confirmReplay, pickEveryRound } from './support/gauntlet';
 import { recordOpenedUrls } from './support/network';
 import { fetchNightlySet, fetchProviderList } from './support/server';
 import { continueAsGuest } from './support/session';
-
-async function confirmReplay(page: Page): Promise<void> {
-  await tapButton(page, 'Replay tonight');
-  await tapButton(page, 'Replay');
-}
 
 test.beforeEach(async ({ page }) => {
   await continueAsGuest(page);

@@ -2,13 +2,20 @@ import type { Page } from '@playwright/test';
 
 import type { Film } from '@/api/generated';
 
-import { tapButton } from './support/controls';
+import { openTab, tapButton } from './support/controls';
 import { expectFilms, getFilmCard } from './support/films';
 import { expect, test } from './support/fixtures';
 import { pickFilm } from './support/gauntlet';
 import { setAirplaneMode } from './support/network';
-import { fetchNightlySet, fetchSeenFilms, getSetFilm } from './support/server';
+import {
+  fetchNightlySet,
+  fetchProviderList,
+  fetchSeenFilms,
+  fetchUser,
+  getSetFilm,
+} from './support/server';
 import { continueAsGuest } from './support/session';
+import { chooseServices } from './support/settings';
 
 async function markFilmSeen(page: Page, { title }: Film): Promise<void> {
   await tapButton(page, `Options for ${title}`);
@@ -59,4 +66,22 @@ test('"Seen it" only records the film after the first pick', async ({ page }) =>
 
   await expect.poll(() => fetchSeenFilms(page)).toMatchObject([{ filmId: filmIds[3] }]);
   await expectFilms(page, offeredFilms);
+});
+
+test('a seen film stays out of a set that is rebuilt for its own service', async ({ page }) => {
+  const [seenFilm] = (await continueAsGuest(page)).offeredFilms;
+  const { stream, streamProviderIds } = await fetchProviderList(page, seenFilm);
+  await markFilmSeen(page, seenFilm);
+  await expect.poll(() => fetchSeenFilms(page)).toHaveLength(1);
+
+  await openTab(page, 'Settings');
+  await tapButton(page, /^My services, /);
+  await chooseServices(page, stream.slice(0, 1));
+
+  await expect
+    .poll(() => fetchUser(page))
+    .toMatchObject({ subscribedProviderIds: streamProviderIds.slice(0, 1) });
+  const { films, updatedAt } = await fetchNightlySet(page);
+  expect(updatedAt, 'updatedAt is null after a rebuild').toBeNull();
+  expect(films.map(film => film.tmdbId)).not.toContain(seenFilm.tmdbId);
 });

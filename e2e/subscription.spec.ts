@@ -1,6 +1,7 @@
-import { getText, tapButton } from './support/controls';
+import { getButton, getText, openTab, tapButton } from './support/controls';
 import { answerPurchaseDialog } from './support/fakeServices';
 import { createEmailAddress, expect, test } from './support/fixtures';
+import { MOOD_QUERY, submitQuery, waitForResults } from './support/moodSearch';
 import { blockApiRequests } from './support/network';
 import { fetchEntitlement } from './support/server';
 import { confirmAccountDeletion, signIn } from './support/session';
@@ -47,4 +48,29 @@ test('a purchase whose upload failed is sent at the next launch', async ({ page 
   await page.goto('/');
 
   await expect.poll(() => fetchEntitlement(page)).toMatchObject({ isPro: true, plan: 'monthly' });
+});
+
+test('an account that lost its subscription to a Restore gets Paywall after its free search', async ({
+  page,
+  secondPage,
+  email,
+}) => {
+  await purchasePlan(page, 'Monthly');
+  await expect.poll(() => fetchEntitlement(page)).toMatchObject({ isPro: true });
+  await signIn(secondPage, email);
+  await openTab(secondPage, 'Mood Search');
+  await expect(getText(secondPage, 'Unlimited')).toBeVisible();
+  await tapButton(page, 'Sign out');
+  await signIn(page, createEmailAddress());
+  await openPaywall(page);
+  await tapButton(page, 'Restore');
+  await expect.poll(() => fetchEntitlement(page)).toMatchObject({ isPro: true });
+  await submitQuery(secondPage, MOOD_QUERY);
+  await waitForResults(secondPage);
+
+  await submitQuery(secondPage, 'a tense heist at night');
+
+  await expect(getButton(secondPage, 'Start free trial')).toBeVisible();
+  await tapButton(secondPage, 'Close');
+  await expect(getText(secondPage, '0 left today')).toBeVisible();
 });

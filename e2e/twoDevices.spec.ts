@@ -7,7 +7,7 @@ import {
   saveFilms,
 } from './support/films';
 import { expect, test } from './support/fixtures';
-import { pickFilm } from './support/gauntlet';
+import { completeGauntlet, confirmReplay, pickFilm } from './support/gauntlet';
 import { swipeLeft } from './support/gestures';
 import { setAirplaneMode } from './support/network';
 import { fetchNightlySet, fetchSavedFilms } from './support/server';
@@ -17,6 +17,7 @@ import {
   signIn,
   waitForPendingSet,
 } from './support/session';
+import { playSpotlight } from './support/spotlight';
 
 test('a second device shows the list that was saved as a guest', async ({
   page,
@@ -88,4 +89,25 @@ test('deleting the account signs the other device out at its next launch', async
 
   await expect(getText(page, 'This account was deleted.')).toBeVisible();
   await expect(getButton(page, 'Continue as guest')).toBeVisible();
+});
+
+test("a replay on one device does not interrupt the other's Spotlight game", async ({
+  page,
+  secondPage,
+  email,
+}) => {
+  await signIn(page, email);
+  const { offeredFilms } = await waitForPendingSet(page);
+  await completeGauntlet(page);
+  await tapButton(page, 'Play Spotlight');
+  await expect.poll(() => fetchNightlySet(page)).toMatchObject({ state: 'decided' });
+  await signIn(secondPage, email);
+  await getFilmCard(secondPage, offeredFilms[0]).tap();
+  await confirmReplay(secondPage);
+  await expect.poll(() => fetchNightlySet(page)).toMatchObject({ replayCount: 1 });
+
+  await playSpotlight(page, offeredFilms, ['correct', 'correct', 'correct']);
+  await tapButton(page, 'Back to your film');
+
+  await expect(getHeading(page, 'Which one tonight?')).toBeVisible();
 });

@@ -14,9 +14,10 @@ export function getSwitch(page: Page, name: string): Locator {
   return page.getByRole('switch', { name, exact: true });
 }
 
-/** Skips the screens that stay mounted behind the focused one. */
+/** Unlike `getByRole`, `getByText` also matches the screens that stay mounted out of focus. */
 export function getText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  const focusedScreenElements = page.locator(':visible:not([aria-hidden="true"] *)');
+  return page.getByText(text, { exact: true }).and(focusedScreenElements);
 }
 
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {

@@ -30,3 +30,8 @@ export async function completeGauntlet(page: Page): Promise<void> {
   await pickEveryRound(page, 'left');
   await expect(getButton(page, 'Play Spotlight')).toBeVisible();
 }
+
+export async function confirmReplay(page: Page): Promise<void> {
+  await tapButton(page, 'Replay tonight');
+  await tapButton(page, 'Replay');
+}

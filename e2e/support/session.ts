@@ -14,13 +14,6 @@ export async function continueAsGuest(page: Page): Promise<ServerSet> {
   return waitForPendingSet(page);
 }
 
-/** Works on Welcome and in Settings. */
-export async function chooseCountry(page: Page, countryName: string): Promise<void> {
-  await tapButton(page, /^Country, /);
-  await page.getByLabel('Search countries').fill(countryName);
-  await page.getByRole('radio', { name: countryName, exact: true }).tap();
-}
-
 export function getCodeField(page: Page): Locator {
   return page.getByRole('textbox', { name: '6-digit code' });
 }
