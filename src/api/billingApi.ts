@@ -13,9 +13,9 @@ export const { useGetProductsQuery } = baseApi.injectEndpoints({
       async queryFn(_argument, { extra }) {
         const { billing } = (extra as ApiDependencies).services;
         try {
-          return {
-            data: await pTimeout(billing.getProducts(), { milliseconds: REQUEST_TIMEOUT_MS }),
-          };
+          const options = { milliseconds: REQUEST_TIMEOUT_MS };
+          const products = await pTimeout(billing.getProducts(), options);
+          return { data: products };
         } catch {
           return { error: { code: 'offline', status: null } };
         }

@@ -23,8 +23,10 @@ export function toApiError(error: unknown): ApiError {
   return isApiError(error) ? error : { code: 'internal_error', status: null };
 }
 
-/** True if the server refused the request's content, so that repeating it cannot succeed. */
-export function isPermanentError(error: unknown): boolean {
+/** Rethrows `error` for a retry, unless the server refused the request's content. */
+export function rethrowUnlessPermanent(error: unknown): void {
   const { status } = toApiError(error);
-  return status === 400 || status === 409 || status === 413;
+  if (status !== 400 && status !== 409 && status !== 413) {
+    throw error;
+  }
 }

@@ -11,6 +11,7 @@ import { readStoredSlices } from './persistence';
 import { addReminderListeners } from './reminders/listeners';
 import { createRootReducer } from './rootReducer';
 import { addSessionListeners } from './session/listeners';
+import { addSnackbarListener } from './snackbar/listeners';
 import { showSnackbar } from './snackbar/slice';
 import { addSyncListeners } from './sync/listeners';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
@@ -24,6 +25,7 @@ export async function createAppStore({ config, services }: ApiDependencies) {
     config,
     services,
     syncMutex: new Mutex(),
+    purchaseMutex: new Mutex(),
     flushStorage: () => persistor.flush(),
   };
   const reportWriteError = (): void => {
@@ -36,6 +38,7 @@ export async function createAppStore({ config, services }: ApiDependencies) {
   addFilmCacheListeners(listeners.startListening);
   addPrefetchListener(listeners.startListening);
   addReminderListeners(listeners.startListening);
+  addSnackbarListener(listeners.startListening);
 
   const store = configureStore({
     reducer: createRootReducer({ storedSlices, onWriteError: reportWriteError }),

@@ -13,6 +13,8 @@ import type { createRootReducer } from './rootReducer';
 export interface ThunkDependencies extends ApiDependencies {
   /** Held by each sync run, and by the requests that replace the session's token. */
   syncMutex: Mutex;
+  /** Held while the store's payment sheet is open. */
+  purchaseMutex: Mutex;
   /** Resolves once every dispatched change is written to the phone's storage. */
   flushStorage: () => Promise<unknown>;
 }

@@ -13,6 +13,7 @@ export function getNextReminderTime(
 ): DateTime {
   const { hour, minute } = DateTime.fromISO(reminderTime, { zone: 'utc' });
   const earliestTime = isCurrentSetPending ? localTime : getNextSetTime(localTime);
-  const sameDayTime = earliestTime.set({ hour, minute }).startOf('minute');
-  return sameDayTime >= earliestTime ? sameDayTime : sameDayTime.plus({ days: 1 });
+  const getOccurrence = (day: DateTime) => day.set({ hour, minute }).startOf('minute');
+  const sameDayTime = getOccurrence(earliestTime);
+  return sameDayTime >= earliestTime ? sameDayTime : getOccurrence(earliestTime.plus({ days: 1 }));
 }

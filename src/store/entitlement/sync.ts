@@ -1,6 +1,10 @@
+import pTimeout from 'p-timeout';
+
 import { UNOBSERVED_MUTATION, UNOBSERVED_QUERY } from '@/api/baseApi';
-import { isPermanentError } from '@/api/errors';
+import { rethrowUnlessPermanent } from '@/api/errors';
 import { api } from '@/api/generated';
+import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
+import type { StoreEntitlement } from '@/services/types';
 
 import { selectIsSignedIn } from '../session/slice';
 import { showSnackbar } from '../snackbar/slice';
@@ -14,6 +18,12 @@ import {
 
 const { getEntitlement, updateEntitlement } = api.endpoints;
 
+/** Times out, because a store that never answers would hold `syncMutex` and stop all syncing. */
+const getStoreEntitlement =
+  (): AsyncAppThunk<StoreEntitlement | null> =>
+  (_dispatch, _getState, { services }) =>
+    pTimeout(services.billing.getEntitlement(), { milliseconds: REQUEST_TIMEOUT_MS });
+
 const uploadReceipt =
   (receipt: string): AsyncAppThunk =>
   async dispatch => {
@@ -21,9 +31,7 @@ const uploadReceipt =
       const request = { body: { receipt } };
       await dispatch(updateEntitlement.initiate(request, UNOBSERVED_MUTATION)).unwrap();
     } catch (error) {
-      if (!isPermanentError(error)) {
-        throw error;
-      }
+      rethrowUnlessPermanent(error);
       dispatch(discardReceipt());
       dispatch(showSnackbar("Couldn't confirm your subscription. Try Restore under Get Pro."));
     }
@@ -31,41 +39,40 @@ const uploadReceipt =
 
 export const pushReceipt =
   (): AsyncAppThunk =>
-  async (dispatch, getState, { services }) => {
-    if (!selectIsReceiptPending(getState())) {
+  async (dispatch, getState, { purchaseMutex }) => {
+    // The payment sheet causes resumes, whose sync would find no receipt yet and stop expecting one.
+    if (!selectIsReceiptPending(getState()) || purchaseMutex.isLocked()) {
       return;
     }
-    const receipt = selectReceipt(getState()) ?? (await services.billing.getEntitlement())?.receipt;
+    const receipt = selectReceipt(getState()) ?? (await dispatch(getStoreEntitlement()))?.receipt;
     if (receipt !== undefined) {
       await dispatch(uploadReceipt(receipt));
-    } else if (selectReceipt(getState()) === null) {
-      // Read again, because a purchase can complete while the store is being asked.
+    } else if (selectReceipt(getState()) === null && !purchaseMutex.isLocked()) {
+      // Checked again, because a purchase can start or complete while the store is being asked.
       dispatch(stopExpectingReceipt());
     }
   };
 
 /** Reads the server's entitlement, and has it verified again when the store disagrees. */
-export const pullEntitlement =
-  (): AsyncAppThunk =>
-  async (dispatch, getState, { services }) => {
-    if (!selectIsSignedIn(getState())) {
-      return;
-    }
-    const { isPro, expiresAt } = await dispatch(
-      getEntitlement.initiate(undefined, UNOBSERVED_QUERY),
-    ).unwrap();
-    // On a shared phone the store's subscription can be another account's. Only Restore moves it.
-    if (expiresAt === null) {
-      return;
-    }
+export const pullEntitlement = (): AsyncAppThunk => async (dispatch, getState) => {
+  if (!selectIsSignedIn(getState())) {
+    return;
+  }
+  const { isPro, expiresAt } = await dispatch(
+    getEntitlement.initiate(undefined, UNOBSERVED_QUERY),
+  ).unwrap();
+  // On a shared phone the store's subscription can be another account's. Only Restore moves it.
+  if (expiresAt === null) {
+    return;
+  }
 
-    const storeEntitlement = await services.billing.getEntitlement();
-    const lastReceipt = selectReceipt(getState());
-    if (storeEntitlement && Date.parse(storeEntitlement.expiresAt) !== Date.parse(expiresAt)) {
-      // The subscription renewed or changed plan.
-      await dispatch(uploadReceipt(storeEntitlement.receipt));
-    } else if (!storeEntitlement && isPro && lastReceipt !== null) {
-      // The store withdrew the subscription, for example after a refund.
-      await dispatch(uploadReceipt(lastReceipt));
-    }
-  };
+  const storeEntitlement = await dispatch(getStoreEntitlement());
+  const lastReceipt = selectReceipt(getState());
+  if (storeEntitlement && Date.parse(storeEntitlement.expiresAt) !== Date.parse(expiresAt)) {
+    // The subscription renewed or changed plan.
+    await dispatch(uploadReceipt(storeEntitlement.receipt));
+  } else if (!storeEntitlement && isPro && lastReceipt !== null) {
+    // The store withdrew the subscription, for example after a refund.
+    await dispatch(uploadReceipt(lastReceipt));
+  }
+};

@@ -1,16 +1,26 @@
-import type { Plan } from '@/services/types';
+import type { Plan, StoreEntitlement } from '@/services/types';
 
-import type { AsyncAppThunk } from '../types';
+import { selectUserId } from '../session/slice';
+import type { AppThunk, AsyncAppThunk } from '../types';
 import { expectReceipt, receiveStoreEntitlement, stopExpectingReceipt } from './slice';
 
 export type StoreOutcome =
   'subscribed' | 'cancelled' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed';
 
+/** Does nothing if `userId` was signed out while the store was answering. */
+const applyStoreEntitlement =
+  (userId: string | null, storeEntitlement: StoreEntitlement): AppThunk =>
+  (dispatch, getState) => {
+    if (selectUserId(getState()) === userId) {
+      dispatch(receiveStoreEntitlement(storeEntitlement));
+    }
+  };
+
 export const purchasePlan =
   (plan: Plan): AsyncAppThunk<StoreOutcome> =>
-  (dispatch, _getState, { services, flushStorage, syncMutex }) =>
-    // The payment sheet causes resumes, whose sync would find no receipt yet and stop expecting one.
-    syncMutex.runExclusive(async () => {
+  (dispatch, getState, { services, flushStorage, purchaseMutex }) =>
+    purchaseMutex.runExclusive(async () => {
+      const userId = selectUserId(getState());
       // Stored first: if the app is killed during payment, the next launch asks the store.
       dispatch(expectReceipt());
       await flushStorage();
@@ -20,19 +30,20 @@ export const purchasePlan =
         dispatch(stopExpectingReceipt());
         return result ? 'cancelled' : 'purchaseFailed';
       }
-      dispatch(receiveStoreEntitlement(result.entitlement));
+      dispatch(applyStoreEntitlement(userId, result.entitlement));
       return 'subscribed';
     });
 
 export const restorePurchase =
   (): AsyncAppThunk<StoreOutcome> =>
-  async (dispatch, _getState, { services }) => {
+  async (dispatch, getState, { services }) => {
+    const userId = selectUserId(getState());
     try {
       const storeEntitlement = await services.billing.restore();
       if (!storeEntitlement) {
         return 'nothingToRestore';
       }
-      dispatch(receiveStoreEntitlement(storeEntitlement));
+      dispatch(applyStoreEntitlement(userId, storeEntitlement));
       return 'subscribed';
     } catch {
       return 'restoreFailed';

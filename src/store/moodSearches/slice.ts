@@ -1,9 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
+import remove from 'lodash/remove';
 import uniqBy from 'lodash/uniqBy';
 
 import { api, type MoodSearch, type SearchQuota } from '@/api/generated';
 import { MAX_PAST_SEARCH_COUNT } from '@/constants/limits';
 
+import { expireFilmData } from '../films/slice';
 import { clearUserData } from '../session/actions';
 
 interface MoodSearchesState {
@@ -21,6 +23,9 @@ export const moodSearchesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(clearUserData, () => initialState)
+      .addCase(expireFilmData, (state, { payload }) => {
+        remove(state.searches, search => search.createdAt < payload.fetchedBefore);
+      })
       .addMatcher(api.endpoints.listMoodSearches.matchFulfilled, (_state, { payload }) => payload)
       .addMatcher(api.endpoints.createMoodSearch.matchFulfilled, (state, { payload }) => {
         state.quota = payload.quota;

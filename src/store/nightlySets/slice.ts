@@ -41,9 +41,9 @@ export const nightlySetsSlice = createSlice({
       state.byDateKey[payload.dateKey] = { ...payload, isDirty: true };
     },
     /** The server refused the set's progress, so the next pull replaces it. */
-    abandonSetChange(state, action: PayloadAction<string>) {
-      const record = state.byDateKey[action.payload];
-      if (record) {
+    abandonSetChange(state, { payload: refusedRecord }: PayloadAction<NightlySetRecord>) {
+      const record = state.byDateKey[refusedRecord.dateKey];
+      if (record?.updatedAt === refusedRecord.updatedAt) {
         record.isDirty = false;
       }
     },

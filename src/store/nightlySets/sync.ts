@@ -1,5 +1,5 @@
 import { UNOBSERVED_MUTATION } from '@/api/baseApi';
-import { isPermanentError } from '@/api/errors';
+import { rethrowUnlessPermanent } from '@/api/errors';
 import { api } from '@/api/generated';
 import { awaitAll } from '@/utils/awaitAll';
 
@@ -18,10 +18,8 @@ const pushSet =
       const request = createProgressRequest(record);
       await dispatch(storeProgress.initiate(request, UNOBSERVED_MUTATION)).unwrap();
     } catch (error) {
-      if (!isPermanentError(error)) {
-        throw error;
-      }
-      dispatch(abandonSetChange(record.dateKey));
+      rethrowUnlessPermanent(error);
+      dispatch(abandonSetChange(record));
     }
   };
 

@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 
 import { UNOBSERVED_MUTATION, UNOBSERVED_QUERY } from '@/api/baseApi';
-import { isPermanentError } from '@/api/errors';
+import { rethrowUnlessPermanent } from '@/api/errors';
 import { api } from '@/api/generated';
 
 import { showSnackbar } from '../snackbar/slice';
@@ -16,9 +16,7 @@ export const pushPreferences = (): AsyncAppThunk => async (dispatch, getState) =
   try {
     await dispatch(api.endpoints.updateUser.initiate({ body }, UNOBSERVED_MUTATION)).unwrap();
   } catch (error) {
-    if (!isPermanentError(error)) {
-      throw error;
-    }
+    rethrowUnlessPermanent(error);
     dispatch(discardPreferenceChanges(body));
     dispatch(showSnackbar("Couldn't save your settings. Please choose them again."));
   }

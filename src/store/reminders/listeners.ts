@@ -1,3 +1,4 @@
+import { refreshClock } from '../clock/slice';
 import { setReminderPermission } from '../device/slice';
 import { activateApp } from '../lifecycle';
 import type { StartListening } from '../types';
@@ -15,7 +16,9 @@ export function addReminderListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       setReminderPermission.match(action) ||
-      selectNextReminderTime(state) !== selectNextReminderTime(previousState),
+      // Rescheduling on the hourly tick would cancel a 19:00 reminder just as it falls due.
+      (!refreshClock.match(action) &&
+        selectNextReminderTime(state) !== selectNextReminderTime(previousState)),
     effect: async (_action, { getState, extra }) => {
       const { reminders } = extra.services;
       const nextReminderTime = selectNextReminderTime(getState());

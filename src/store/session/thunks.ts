@@ -25,6 +25,8 @@ export const ensureSession =
     if (selectUserId(getState()) !== null) {
       return;
     }
+    // The iOS keychain outlives a reinstall, and screens must not send that token in the meantime.
+    await services.tokenStorage.clearToken();
     const body = { country: requireCountry(getState()) };
     const { token, user } = await dispatch(
       createGuestSession.initiate({ body }, UNOBSERVED_MUTATION),
@@ -71,19 +73,28 @@ export const endLocalSession =
     await dispatch(wipeLocalData());
   };
 
-export const signOutAccount = (): AsyncAppThunk => async dispatch => {
+export const signOutAccount = (): AsyncAppThunk => async (dispatch, getState) => {
+  const userId = selectUserId(getState());
   // Not unwrapped: signing out also works offline, and the abandoned token then expires.
   await dispatch(deleteSession.initiate(undefined, UNOBSERVED_MUTATION));
-  await dispatch(endLocalSession());
+  // During a slow request, a 401 can end this session and another can start.
+  if (selectUserId(getState()) === userId) {
+    await dispatch(endLocalSession());
+  }
+};
+
+const deleteUserData = (): AsyncAppThunk => async (dispatch, getState) => {
+  if (selectUserId(getState()) !== null) {
+    await dispatch(deleteUser.initiate(undefined, UNOBSERVED_MUTATION)).unwrap();
+  }
+  await dispatch(wipeLocalData());
 };
 
 /** Rejects, having wiped nothing, unless the server confirms the deletion. */
 export const deleteAccount =
   (): AsyncAppThunk =>
   (dispatch, getState, { syncMutex }) =>
-    syncMutex.runExclusive(async () => {
-      if (selectUserId(getState()) !== null) {
-        await dispatch(deleteUser.initiate(undefined, UNOBSERVED_MUTATION)).unwrap();
-      }
-      await dispatch(wipeLocalData());
-    });
+    // Without a user, a running sync may be creating a guest that must be deleted too.
+    selectUserId(getState()) === null
+      ? syncMutex.runExclusive(() => dispatch(deleteUserData()))
+      : dispatch(deleteUserData());

@@ -1,4 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import { clearUserData, startAccountSession } from '../session/actions';
 
 interface SnackbarState {
   message: string | null;
@@ -14,6 +16,8 @@ export const snackbarSlice = createSlice({
     showSnackbar: (_state, action: PayloadAction<string>) => ({ message: action.payload }),
     dismissSnackbar: () => initialState,
   },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(clearUserData, startAccountSession), () => initialState),
   selectors: {
     selectSnackbarMessage: state => state.message,
   },

@@ -1,7 +1,7 @@
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { backOff, type BackoffOptions } from 'exponential-backoff';
 
-import { isPermanentError } from '@/api/errors';
+import { rethrowUnlessPermanent } from '@/api/errors';
 import { api } from '@/api/generated';
 
 import { selectDateKey } from '../clock/slice';
@@ -12,8 +12,14 @@ import { changePreferences } from '../preferences/slice';
 import { storeSavedFilmChange } from '../savedFilms/slice';
 import { storeSeenFilmChange } from '../seenFilms/slice';
 import { resetGuestSession, startAccountSession } from '../session/actions';
-import { completeOnboarding } from '../session/slice';
-import type { AppDispatch, AsyncAppThunk, RootState, StartListening } from '../types';
+import { completeOnboarding, selectIsOnboarded } from '../session/slice';
+import type {
+  AppDispatch,
+  AsyncAppThunk,
+  RootState,
+  StartListening,
+  ThunkDependencies,
+} from '../types';
 import { requestRefresh } from './slice';
 import { refreshFromServer, syncPendingChanges } from './thunks';
 
@@ -24,6 +30,9 @@ const BACKOFF_OPTIONS: BackoffOptions = {
   // Every phone in a time zone syncs at 17:00, so their retries must not align.
   jitter: 'full',
 };
+
+/** Below the default of 0, so that a sign-in takes `syncMutex` first. */
+const SYNC_PRIORITY = -1;
 
 const isLocalChange = isAnyOf(
   storeSetChange,
@@ -38,27 +47,25 @@ const isRefreshTrigger = isAnyOf(
   requestRefresh,
   completeOnboarding,
   startAccountSession,
-  resetGuestSession,
   // A changed preference can rebuild tonight's set.
   changePreferences,
 );
 
+type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, ThunkDependencies>;
+
 /** Repeats `syncThunk` until it succeeds, is refused, or a newer trigger takes over. */
 async function syncWithBackoff(
   syncThunk: AsyncAppThunk,
-  { cancelActiveListeners, dispatch, signal }: ListenerEffectAPI<RootState, AppDispatch>,
+  { cancelActiveListeners, dispatch, getState, extra, signal }: ListenerApi,
 ): Promise<void> {
   cancelActiveListeners();
-  await backOff(async () => {
-    if (signal.aborted) {
-      return;
+  async function runAttempt(): Promise<void> {
+    // Checked while holding the mutex: on a slow network, several runs wait for it.
+    if (!signal.aborted && selectIsOnboarded(getState())) {
+      await dispatch(syncThunk).catch(rethrowUnlessPermanent);
     }
-    await dispatch(syncThunk).catch((error: unknown) => {
-      if (!signal.aborted && !isPermanentError(error)) {
-        throw error;
-      }
-    });
-  }, BACKOFF_OPTIONS);
+  }
+  await backOff(() => extra.syncMutex.runExclusive(runAttempt, SYNC_PRIORITY), BACKOFF_OPTIONS);
 }
 
 export function addSyncListeners(startListening: StartListening): void {
@@ -71,5 +78,15 @@ export function addSyncListeners(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       isRefreshTrigger(action) || selectDateKey(state) !== selectDateKey(previousState),
     effect: (_action, listenerApi) => syncWithBackoff(refreshFromServer(), listenerApi),
+  });
+
+  startListening({
+    actionCreator: resetGuestSession,
+    effect: async (_action, listenerApi) => {
+      // If the new guest's token is rejected too, restarting would create guests without a delay.
+      listenerApi.unsubscribe();
+      await syncWithBackoff(refreshFromServer(), listenerApi);
+      listenerApi.subscribe();
+    },
   });
 }

@@ -1,4 +1,4 @@
-import { toApiError } from '@/api/errors';
+import { rethrowUnlessPermanent, toApiError } from '@/api/errors';
 import { awaitAll } from '@/utils/awaitAll';
 
 import { pullEntitlement, pushReceipt } from '../entitlement/sync';
@@ -6,21 +6,22 @@ import { pullCurrentSet, pushSets } from '../nightlySets/sync';
 import { pullPreferences, pushPreferences } from '../preferences/sync';
 import { savedFilmList } from '../savedFilms/sync';
 import { seenFilmList } from '../seenFilms/sync';
-import { selectIsOnboarded } from '../session/slice';
 import { ensureSession } from '../session/thunks';
 import type { AsyncAppThunk } from '../types';
-import { finishRefresh } from './slice';
+import { finishRefresh, setRefreshErrorCode } from './slice';
 import { pullFilmList, pushFilmList } from './syncFilmList';
 
-const runInSession =
-  (task: () => Promise<void>): AsyncAppThunk =>
-  (dispatch, getState, { syncMutex }) =>
-    syncMutex.runExclusive(async () => {
-      if (selectIsOnboarded(getState())) {
-        await dispatch(ensureSession());
-        await task();
-      }
-    });
+/** Runs a step that tonight's set waits for, and tells Tonight as soon as it fails. */
+const runRefreshStep =
+  (step: AsyncAppThunk): AsyncAppThunk =>
+  async dispatch => {
+    try {
+      await dispatch(step);
+    } catch (error) {
+      dispatch(setRefreshErrorCode(toApiError(error).code));
+      throw error;
+    }
+  };
 
 /** Sends no request when nothing is dirty. */
 const pushDirtyRecords = (): AsyncAppThunk => dispatch =>
@@ -34,26 +35,25 @@ const pushDirtyRecords = (): AsyncAppThunk => dispatch =>
 
 const pullServerState = (): AsyncAppThunk => dispatch =>
   awaitAll([
-    // First, so that Tonight is told this request's error rather than another's.
-    dispatch(pullCurrentSet()),
+    // A refused set must not end the retries of the other requests.
+    dispatch(runRefreshStep(pullCurrentSet())).catch(rethrowUnlessPermanent),
     dispatch(pullPreferences()),
     dispatch(pullFilmList(savedFilmList)),
     dispatch(pullFilmList(seenFilmList)),
     dispatch(pullEntitlement()),
   ]);
 
-export const syncPendingChanges = (): AsyncAppThunk => dispatch =>
-  dispatch(runInSession(() => dispatch(pushDirtyRecords())));
+export const syncPendingChanges = (): AsyncAppThunk => async dispatch => {
+  await dispatch(ensureSession());
+  await dispatch(pushDirtyRecords());
+};
 
 /** Pushes first, so that a new set reflects offline changes. A failed push does not block the pull. */
 export const refreshFromServer = (): AsyncAppThunk => async dispatch => {
   try {
-    await dispatch(
-      runInSession(() => dispatch(pushDirtyRecords()).finally(() => dispatch(pullServerState()))),
-    );
-    dispatch(finishRefresh(null));
-  } catch (error) {
-    dispatch(finishRefresh(toApiError(error).code));
-    throw error;
+    await dispatch(runRefreshStep(ensureSession()));
+    await dispatch(runRefreshStep(pushDirtyRecords())).finally(() => dispatch(pullServerState()));
+  } finally {
+    dispatch(finishRefresh());
   }
 };
