@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // jest-expo replaces Expo's fetch with a stub. React Native's fetch is the one that msw intercepts.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -10,7 +12,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
-  '@shopify/flash-list',
   'expo',
   'headers-polyfill',
   'immer',
@@ -48,7 +49,13 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios'),
+    // These layers have no platform-specific behavior, so one preset covers them.
+    { ...createProject('android'), testPathIgnorePatterns: ['<rootDir>/src/(api|store|utils)/'] },
+  ],
+  // Jest's default leaves a core idle, which doubles the run time on a 2-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first render in a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };
