@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import tw from 'twrnc';
 
 import type { FilmSummary } from '@/api/generated';
-import { useLineLimit } from '@/hooks/useLineLimit';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServiceLabel } from '@/hooks/useServiceLabel';
 import { colors, radius, spacing } from '@/styles/theme';
 import { formatFilmLabel, formatRating, formatYearAndRuntime } from '@/utils/filmText';
@@ -12,6 +12,9 @@ import { Badge } from './Badge';
 import { Poster } from './Poster';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Large text leaves a screen no free height for the poster to take. */
+const LARGE_TEXT_POSTER_HEIGHT = 230;
 
 interface FilmCardProps {
   film: FilmSummary;
@@ -31,7 +34,8 @@ export function FilmCard({
   accessory,
 }: FilmCardProps) {
   const serviceLabel = useServiceLabel(film.tmdbId);
-  const titleLineLimit = useLineLimit(titleLineCount);
+  const isLargeText = useIsLargeText();
+  const fixedPosterHeight = posterHeight ?? (isLargeText ? LARGE_TEXT_POSTER_HEIGHT : undefined);
   const filmLabel = formatFilmLabel(film);
   return (
     <View style={styles.card}>
@@ -42,7 +46,7 @@ export function FilmCard({
       >
         <Poster
           film={film}
-          style={posterHeight === undefined ? styles.flexiblePoster : { height: posterHeight }}
+          style={fixedPosterHeight ? { height: fixedPosterHeight } : styles.flexiblePoster}
         >
           <View style={styles.badges}>
             <Badge icon="star" color="rating" label={formatRating(film.voteAverage)} />
@@ -56,7 +60,7 @@ export function FilmCard({
           </View>
         </Poster>
         <View style={[styles.caption, accessory !== undefined && styles.captionWithAccessory]}>
-          <Text variant="label" numberOfLines={titleLineLimit}>
+          <Text variant="label" numberOfLines={isLargeText ? undefined : titleLineCount}>
             {film.title}
           </Text>
           <Text variant="caption" color="secondaryText">

@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  label: { flexShrink: 1 },
+  label: { maxWidth: '100%' },
   description: { width: '100%' },
 });

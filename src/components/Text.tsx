@@ -3,7 +3,10 @@ import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import tw from 'twrnc';
 
-import { type ColorName, colors, typography } from '@/styles/theme';
+import { type ColorName, colors, fonts, typography } from '@/styles/theme';
+
+/** Titles are large already, so they grow less than body text, as the system's own do. */
+const MAX_DISPLAY_FONT_SCALE = 1.4;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -13,8 +16,10 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+  const isDisplayText = typography[variant].fontFamily === fonts.display;
   return (
     <PaperText
+      maxFontSizeMultiplier={isDisplayText ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...props}
       style={[typography[variant], { color: colors[color] }, isCentered && tw`text-center`, style]}
     />

@@ -5,7 +5,7 @@ import tw from 'twrnc';
 import type { FilmSummary } from '@/api/generated';
 import { useFilm } from '@/hooks/useFilm';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
-import { useLineLimit } from '@/hooks/useLineLimit';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { colors, MOTION_DURATION_MS, POSTER_ASPECT_RATIO, radius, spacing } from '@/styles/theme';
 import type { Matchup } from '@/utils/bracket';
 
@@ -16,7 +16,8 @@ const DIVIDER_SIZE = 44;
 
 function Synopsis({ tmdbId }: { tmdbId: number }) {
   const { film } = useFilm(tmdbId);
-  const lineLimit = useLineLimit(useIsCompactScreen() ? 4 : 6);
+  const lineCount = useIsCompactScreen() ? 4 : 6;
+  const lineLimit = useIsLargeText() ? undefined : lineCount;
   return (
     <Text variant="detail" color="secondaryText" numberOfLines={lineLimit} style={tw`flex-1 px-1`}>
       {film?.overview}

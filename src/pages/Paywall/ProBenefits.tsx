@@ -17,7 +17,7 @@ export function ProBenefits() {
     <View style={tw`grow justify-center gap-2`}>
       <View style={tw`items-center`}>
         {!isCompact && <Icon name="creation" color="accent" size={72} />}
-        <Text variant="hero" role="heading" isCentered maxFontSizeMultiplier={1.5}>
+        <Text variant="hero" role="heading" isCentered>
           Duskpick Pro
         </Text>
         <Text isCentered>Describe any feeling. Find the film.</Text>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/Button';
@@ -14,13 +15,14 @@ import { useResult } from './useResult';
 export function ResultPage({ navigation, route }: PageProps<'Result'>) {
   const { dateKey } = route.params;
   const { winner, winnerLabel, canReplay } = useResult(dateKey);
+  const isFocused = useIsFocused();
 
   // A replay, on this phone or another, removes the winner.
   useEffect(() => {
-    if (!winner) {
+    if (!winner && isFocused) {
       navigation.replace('Gauntlet', { dateKey });
     }
-  }, [dateKey, navigation, winner]);
+  }, [dateKey, isFocused, navigation, winner]);
 
   return (
     winner && (

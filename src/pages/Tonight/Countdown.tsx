@@ -47,9 +47,7 @@ export function CountdownCard() {
       <Text variant="detail" color="secondaryText">
         Your next four arrive in
       </Text>
-      <Text variant={isCompact ? 'screenTitle' : 'hero'} maxFontSizeMultiplier={1.5}>
-        {remainingTime.toFormat('hh:mm:ss')}
-      </Text>
+      <Text variant={isCompact ? 'screenTitle' : 'hero'}>{remainingTime.toFormat('hh:mm:ss')}</Text>
     </Card>
   );
 }

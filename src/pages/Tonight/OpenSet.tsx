@@ -18,6 +18,7 @@ import { InlineCountdown } from './Countdown';
 import { FilmGrid } from './FilmGrid';
 import { FilmMenu } from './FilmMenu';
 import { MissedNotice } from './MissedNotice';
+import { PendingPreferencesNotice } from './PendingPreferencesNotice';
 import { TonightHeader } from './TonightHeader';
 import { useSeenFilmUndo } from './useSeenFilmUndo';
 
@@ -47,6 +48,7 @@ export function OpenSet({ nightlySet }: { nightlySet: NightlySetView }) {
     >
       <TonightHeader overline={overline} title={theme.title} blurb={theme.blurb} />
       {state === 'pending' && <MissedNotice dateKey={dateKey} />}
+      {state === 'pending' && <PendingPreferencesNotice />}
       <FilmGrid>
         {films.map(film => (
           <FilmCard

@@ -41,7 +41,7 @@ export function WelcomePage() {
       <View style={styles.introduction}>
         <PosterFan />
         <View>
-          <Text variant="hero" role="heading" isCentered maxFontSizeMultiplier={1.5}>
+          <Text variant="hero" role="heading" isCentered>
             Duskpick
           </Text>
           <Text isCentered>Four films. Three taps. Decided.</Text>
