@@ -10,10 +10,12 @@ import { routes } from './route-table.js';
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
+  app.disable('x-powered-by');
   // The app caches in its own store and sends no conditional requests.
-  app.set('etag', false);
+  app.disable('etag');
   app.use(createRequestLogger(dependencies.logger));
-  app.use(helmet());
+  // helmet's other headers concern HTML documents, and this server sends only JSON.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
   app.use(handleUnknownRoute);

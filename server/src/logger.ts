@@ -6,7 +6,7 @@ export type { Logger };
  * Logs an allowlist of fields, because libraries attach secrets and personal data to their errors:
  * pg the conflicting values, HTTP clients the request headers.
  */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (!(error instanceof Error)) {
     return { message: String(error) };
   }

@@ -9,6 +9,12 @@ export type { Pool, PoolClient } from 'pg';
 export const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 8_000;
 
+// pg's default of 10 s would discard a connection's prepared statements after every short pause.
+const IDLE_TIMEOUT_MS = 120_000;
+
+// Releases the locks of an instance that lost its network in the middle of a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
 // Columns are parsed into the API's own representations. pg's default for DATE is a Date at local
 // midnight, which shifts the day when it is serialized east of UTC.
 const types = new pg.TypeOverrides();
@@ -28,6 +34,8 @@ export function createPool({ databaseUrl, size, logger }: PoolOptions): pg.Pool 
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // An 'error' event without a listener ends the process. The pool emits it for an idle

@@ -17,8 +17,7 @@ export const handleError: ErrorRequestHandler = (error: unknown, _request, respo
   const { status, code, message, retryAfterSeconds } = apiError;
   response.locals.errorCode = code;
   if (status >= 500) {
-    // pino-http adds `err` to the request's log line.
-    response.err = apiError;
+    response.locals.err = apiError;
   }
   if (status === 401) {
     response.set('WWW-Authenticate', 'Bearer');

@@ -1,33 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Request, RequestHandler, Response } from 'express';
-import { pinoHttp } from 'pino-http';
+import type { RequestHandler } from 'express';
 
-import { serializeError, type Logger } from '../logger.js';
+import type { Logger } from '../logger.js';
 
-/** Logs one line per request, without its headers, query string, body or IP address. */
+/**
+ * Logs one line per request, with the fields that handlers put in `response.locals`. It omits the
+ * headers, query string, body and IP address, which hold tokens and personal data.
+ */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  const addResponseLocals = (response: Response, logFields: object) => ({
-    ...logFields,
-    ...response.locals,
-  });
-  return pinoHttp<Request, Response>({
-    logger,
-    genReqId(_request, response) {
-      const requestId = randomUUID();
-      response.setHeader('X-Request-Id', requestId);
-      return requestId;
-    },
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    customSuccessObject: (_request, response, logFields: object) =>
-      addResponseLocals(response, logFields),
-    customErrorObject: (_request, response, _error, logFields: object) =>
-      addResponseLocals(response, logFields),
-    wrapSerializers: false,
-    serializers: {
-      req: ({ id, method, path }: Request) => ({ id, method, path }),
-      res: ({ statusCode }: Response) => ({ statusCode }),
-      err: serializeError,
-    },
-  });
+  return ({ method, path }, response, next) => {
+    const requestId = randomUUID();
+    const startTimeMs = performance.now();
+    response.setHeader('X-Request-Id', requestId);
+    response.on('close', () => {
+      const status = response.statusCode;
+      const durationMs = Math.round(performance.now() - startTimeMs);
+      logger[status >= 500 ? 'error' : 'info'](
+        { requestId, method, path, status, durationMs, ...response.locals },
+        response.writableEnded ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }

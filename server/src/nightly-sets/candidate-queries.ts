@@ -10,25 +10,36 @@ const MIN_RUNTIME_MINUTES = 60;
 // A theme without genres matches the whole catalog.
 const MAX_FALLBACK_FILM_COUNT = 1_000;
 
-// $1 is the user's country and $2 the user's provider ids.
+// $1 is the user's country and $2 the user's provider ids. The subquery around $2 hides its value
+// from the planner, which would otherwise plan the statement again on every execution.
 const SELECT_OFFERABLE_FILMS = `
-  SELECT tmdb_id AS "filmId", genre_ids AS "genreIds", runtime, certification,
-         cardinality($2::integer[]) > 0 AND EXISTS (
-           SELECT FROM provider_lists
-           WHERE film_id = tmdb_id AND country = $1 AND stream_provider_ids && $2
-         ) AS "isOnUserServices"
+  SELECT json_build_array(
+    tmdb_id, genre_ids, runtime, certification,
+    (SELECT cardinality($2::integer[]) > 0) AND EXISTS (
+      SELECT FROM provider_lists
+      WHERE film_id = tmdb_id AND country = $1 AND stream_provider_ids && $2
+    )
+  )
   FROM films
   WHERE is_offerable AND poster_path IS NOT NULL AND vote_count >= ${MIN_VOTE_COUNT}
     AND (runtime IS NULL OR runtime >= ${MIN_RUNTIME_MINUTES})`;
 
-/** Transfers the rows as one JSON value, which parses much faster than pg's array format. */
+type CandidateTuple = [number, number[], number | null, string | null, boolean];
+
+/** Transfers the rows as one JSON array of tuples, which parses several times faster than rows. */
 async function queryCandidates(db: Database, sql: string, values: unknown[]): Promise<Candidate[]> {
-  const { candidates } = await queryRow<{ candidates: Candidate[] | null }>(
+  const { tuples } = await queryRow<{ tuples: CandidateTuple[] }>(
     db,
-    `SELECT json_agg(candidate) AS candidates FROM (${sql}) AS candidate`,
+    `SELECT to_json(ARRAY(${sql})) AS tuples`,
     values,
   );
-  return candidates ?? [];
+  return tuples.map(([filmId, genreIds, runtime, certification, isOnUserServices]) => ({
+    filmId,
+    genreIds,
+    runtime,
+    certification,
+    isOnUserServices,
+  }));
 }
 
 export function findThemeCandidates(

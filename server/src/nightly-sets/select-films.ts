@@ -48,10 +48,11 @@ export function selectNightlyFilms(
   const excludedIds = new Set(options.excludedFilmIds);
   const lastShownIndexes = new Map(options.recentFilmIds.map((filmId, index) => [filmId, index]));
 
-  const rankedIds = [shuffleByWeight(candidates, options), fallbackFilms]
-    .flatMap(films => partition(films, film => film.isOnUserServices).flat())
-    .map(film => film.filmId)
-    .filter(filmId => !excludedIds.has(filmId));
+  const rankedFilms = [
+    ...prioritizeUserServices(shuffleByWeight(candidates, options)),
+    ...prioritizeUserServices(fallbackFilms),
+  ];
+  const rankedIds = rankedFilms.map(film => film.filmId).filter(filmId => !excludedIds.has(filmId));
   const [recentIds, freshIds] = partition(rankedIds, filmId => lastShownIndexes.has(filmId));
   const repeatIds = sortBy(recentIds, filmId => lastShownIndexes.get(filmId));
 
@@ -59,6 +60,11 @@ export function selectNightlyFilms(
     filmIds: [...freshIds, ...repeatIds].slice(0, SET_FILM_COUNT),
     alternateFilmIds: freshIds.slice(SET_FILM_COUNT, SET_FILM_COUNT + MAX_ALTERNATE_COUNT),
   };
+}
+
+function prioritizeUserServices(films: Candidate[]): Candidate[] {
+  const [availableFilms, otherFilms] = partition(films, film => film.isOnUserServices);
+  return [...availableFilms, ...otherFilms];
 }
 
 /** A weighted sample without replacement (Efraimidis and Spirakis), reproducible from `seed`. */

@@ -23,7 +23,7 @@ async function startLoggedInstance(overrides: Partial<ExternalDependencies> = {}
   return { instance: await startTestInstance(server, { ...overrides, logger }), logLines };
 }
 
-it('logs the request id, user id, path and status, and no headers or query string', async () => {
+it('logs the request id, the user id, the status and the path without its query string', async () => {
   const { instance, logLines } = await startLoggedInstance();
   const user = await createTestUser(instance);
 
@@ -31,8 +31,10 @@ it('logs the request id, user id, path and status, and no headers or query strin
 
   expect(logLines.map((line): unknown => JSON.parse(line))).toEqual([
     expect.objectContaining({
-      req: { id: response.headers['x-request-id'], method: 'GET', path: '/v1/me' },
-      res: { statusCode: 200 },
+      requestId: response.headers['x-request-id'],
+      method: 'GET',
+      path: '/v1/me',
+      status: 200,
       userId: user.id,
     }),
   ]);
