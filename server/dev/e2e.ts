@@ -24,7 +24,6 @@ await runServerProcess(async () => {
 
   const server = await startServer(dependencies, {
     app: createDevApp(dependencies, posterRouter, inbox),
-    databaseUrl,
     jobs: [],
     host: '127.0.0.1',
     port: PORT,

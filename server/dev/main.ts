@@ -22,7 +22,6 @@ await runServerProcess(async () => {
 
   const server = await startServer(dependencies, {
     app: createDevApp(dependencies, posterRouter, inbox),
-    databaseUrl,
     jobs,
     host: HOST,
     port: PORT,

@@ -33,7 +33,6 @@ await runServerProcess(async () => {
   });
   const server = await startServer(dependencies, {
     app: createApp(dependencies),
-    databaseUrl,
     jobs,
     host: config.HOST,
     port: config.PORT,

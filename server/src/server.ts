@@ -7,19 +7,18 @@ import { loadInitialCandidates } from './jobs/theme-candidates.js';
 
 interface ServerOptions extends ListenOptions {
   app: Express;
-  databaseUrl: string;
   jobs: readonly Job[];
 }
 
 /** Starts the API and its background work. `close` stops both and then ends the pool. */
 export async function startServer(
   dependencies: Dependencies,
-  { app, databaseUrl, jobs, host, port }: ServerOptions,
+  { app, jobs, host, port }: ServerOptions,
 ): Promise<HttpServer> {
   const { pool, moodIndex } = dependencies;
   await loadInitialCandidates(dependencies);
   const httpServer = await startHttpServer(app, { host, port });
-  const scheduler = await startScheduler(dependencies, databaseUrl, jobs);
+  const scheduler = await startScheduler(dependencies, jobs);
   moodIndex.start();
   return {
     port: httpServer.port,

@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 
+import { createPgBossAdapter } from '../db/pg-boss-adapter.js';
 import { withAdvisoryLock } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -31,10 +32,9 @@ export interface Scheduler {
 /** Runs each job in the background, at startup and on its schedule, on one instance at a time. */
 export async function startScheduler(
   dependencies: Dependencies,
-  databaseUrl: string,
   jobs: readonly Job[],
 ): Promise<Scheduler> {
-  const boss = new PgBoss({ connectionString: databaseUrl, max: 2 });
+  const boss = new PgBoss({ db: createPgBossAdapter(dependencies.pool) });
   boss.on('error', error => {
     dependencies.logger.error({ err: error }, 'job scheduler error');
   });

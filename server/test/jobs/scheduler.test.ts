@@ -7,7 +7,7 @@ const LEAP_DAY_CRON = '0 0 29 2 *';
 const server = await setUpTestServer();
 
 async function startTestScheduler(job: Job) {
-  const scheduler = await startScheduler(server, server.databaseUrl, [job]);
+  const scheduler = await startScheduler(server, [job]);
   onTestFinished(scheduler.stop);
 }
 
