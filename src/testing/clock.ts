@@ -36,7 +36,7 @@ export function getServerTime(): string {
   return new Date(Date.now() - deviceClockSkewMs).toISOString();
 }
 
-export function setDeviceTimeZone(timeZone: string): void {
+export function setDeviceTimeZone(timeZone: string | null): void {
   const [calendar] = Localization.getCalendars();
   jest.spyOn(Localization, 'getCalendars').mockReturnValue([{ ...calendar, timeZone }]);
 }

@@ -57,6 +57,12 @@ it('shows no year or runtime when they are unknown', async () => {
   expect(screen.queryByText(/null|\dm\b/)).not.toBeOnTheScreen();
 });
 
+it('shows the certification NR as "Not rated"', async () => {
+  await openSavedFilm({ ...film, certification: 'NR' });
+
+  expect(screen.getByText('Not rated · English')).toBeOnTheScreen();
+});
+
 it('expands a long overview', async () => {
   const overview = `${'A long winter. '.repeat(20)}The end.`;
   await openSavedFilm({ ...film, overview });

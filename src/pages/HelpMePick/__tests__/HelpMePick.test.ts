@@ -68,6 +68,16 @@ describe('with four unwatched saved films', () => {
     expect(getHeading(winnerTitle)).toBeOnTheScreen();
   });
 
+  it('returns to round 1 on Undo', async () => {
+    await pressButton('Help me pick');
+    const firstRoundTitles = getFilmTitles();
+    await chooseFilms(...firstRoundTitles.slice(0, 1));
+
+    await pressButton('Undo last pick');
+
+    expect(getFilmTitles()).toEqual(firstRoundTitles);
+  });
+
   it("leaves tonight's set alone", async () => {
     await playGauntlet();
 

@@ -51,6 +51,15 @@ describe('film preferences', () => {
 
     expect(getFilmTitles()).toEqual(['Jaws', 'Babe', 'Coco', 'Shrek']);
   });
+
+  it('says on Tonight that a filter changed offline applies later', async () => {
+    await goOffline();
+    await pressControl('switch', 'Family-friendly only');
+
+    await openTab('Tonight');
+
+    expect(screen.getByText(/Your new settings apply once/)).toBeOnTheScreen();
+  });
 });
 
 describe('the nightly reminder', () => {

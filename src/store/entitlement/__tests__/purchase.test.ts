@@ -16,6 +16,7 @@ import {
   killApp,
   launchAccountStore,
   launchStore,
+  restartStore,
   resumeStore,
   services,
   signIn,
@@ -68,6 +69,14 @@ it('uploads a purchase that completed after the app was killed', async () => {
   await launchStore();
 
   expect(getServerData(EMAIL).subscription?.plan).toBe('monthly');
+});
+
+it('stops expecting a purchase that was abandoned when the app was killed', async () => {
+  await startPurchase();
+
+  const restartedStore = await restartStore();
+
+  expect(selectHasUnsyncedChanges(restartedStore.getState())).toBe(false);
 });
 
 it('turns Pro off when the server refuses the receipt, and says so', async () => {

@@ -18,6 +18,7 @@ import {
   goOffline,
   holdResponses,
   launchAccountStore,
+  launchGuestStore,
   launchProStore,
   MOOD_QUERIES,
   readStorage,
@@ -86,6 +87,18 @@ describe('deleteAccount', () => {
     const personalData = [userId, EMAIL, 'Fargo', 'snowy', 'monthly', DATE_KEY];
     expect(JSON.stringify(await readStorage())).not.toMatch(new RegExp(personalData.join('|')));
     expect(await services.tokenStorage.getToken()).toBeNull();
+  });
+
+  it('deletes a guest whose session is still being created', async () => {
+    const releaseResponses = holdResponses('createGuestSession');
+    const store = await launchGuestStore();
+
+    const deletion = store.dispatch(deleteAccount());
+    await releaseResponses();
+    await deletion;
+
+    expect(countRequests('deleteUser')).toBe(1);
+    expect(selectIsOnboarded(store.getState())).toBe(false);
   });
 
   it('wipes nothing when the request fails', async () => {
