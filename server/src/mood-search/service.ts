@@ -3,6 +3,7 @@ import { getEntitlement } from '../entitlements/service.js';
 import type { Database } from '../db/query.js';
 import type { User } from '../users/schemas.js';
 import { assertAccount, withUserLock } from '../users/service.js';
+import { countSearchAttempt } from './attempt-limit.js';
 import type { MoodIndex } from './indexing/mood-index.js';
 import {
   deleteOldSearches,
@@ -34,6 +35,7 @@ async function runSearch(
 ): Promise<MoodSearch> {
   const usage = await getSearchUsage(db, userId);
   assertSearchAllowed(usage, isPro, now);
+  await countSearchAttempt(db, userId);
 
   const search = {
     id,

@@ -3,6 +3,7 @@ import type { Pool, PoolClient } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
+import { deleteSearchAttempts } from '../mood-search/attempt-limit.js';
 import { deleteUserRow, lockUser, updatePreferences } from './queries.js';
 import type { User, UserUpdate } from './schemas.js';
 
@@ -43,5 +44,6 @@ export function deleteUser({ pool, signInSecret }: Dependencies, user: User): Pr
       await deleteSignInRecords(client, signInSecret, user.email);
     }
     await deleteUserRow(client, user.id);
+    await deleteSearchAttempts(client, user.id);
   });
 }
