@@ -20,6 +20,7 @@ function summarizeQuery(query: string) {
   const { included, negated, referenceFilms, limits } = parseQuery(query, index, CURRENT_YEAR);
   return {
     conceptIds: included.concepts.map(concept => concept.id),
+    associatedIds: included.associations.map(({ concept }) => concept.id),
     terms: included.terms,
     negatedIds: negated.concepts.map(concept => concept.id),
     titles: referenceFilms.map(film => film.title),
@@ -35,6 +36,8 @@ describe('facets', () => {
     ['there is no way out', ['claustrophobic']],
     ["I'd love something scary", ['scary']],
     ['I think I want a western', ['western']],
+    ['something pretty scary', ['scary']],
+    ['one guy against the system', ['against-the-system']],
     ['a dad on a road trip with his daughter', ['fathers', 'road-trip']],
   ])('reads %j as %j', (query, expectedIds) => {
     expect(summarizeQuery(query).conceptIds).toEqual(expectedIds);
@@ -46,6 +49,28 @@ describe('facets', () => {
 
   it('keeps a word outside the lexicon as a term', () => {
     expect(summarizeQuery('a film about beekeepers').terms).toEqual(['beekeep']);
+  });
+});
+
+describe('hints', () => {
+  it('infers a concept from one hint', () => {
+    expect(summarizeQuery('lost in the Sahara').associatedIds).toEqual(['desert']);
+  });
+
+  it('infers no concept from one weak hint', () => {
+    expect(summarizeQuery('there is a table').associatedIds).toEqual([]);
+  });
+
+  it('infers a concept from weak hints that agree', () => {
+    expect(summarizeQuery('a streak of luck at the table').associatedIds).toEqual(['gambling']);
+  });
+
+  it('reads an ambiguous word in the sense that the other words support', () => {
+    expect(summarizeQuery('cooking kilos of meth').associatedIds).toEqual(['drug-trade']);
+  });
+
+  it('keeps a named concept that is also a weak hint of another', () => {
+    expect(summarizeQuery('a casino heist').conceptIds).toEqual(['gambling', 'heist']);
   });
 });
 
@@ -73,6 +98,8 @@ describe('negation', () => {
     ["tense, I don't want anything gory or sad", ['tense'], ['gory', 'sad']],
     ['tense without gore and violence', ['tense'], ['gory', 'violent']],
     ['no gore and a happy ending', ['feel-good'], ['gory']],
+    ['tense with hardly any gore', ['tense'], ['gory']],
+    ['a spy who never escapes', ['spies', 'escape'], []],
     ['a non-violent thriller', ['thriller'], ['violent']],
     ['a not too sad film about friendship', ['friendship'], ['sad']],
     ["a heist, I can't stand musicals", ['heist'], ['musical']],
@@ -120,12 +147,14 @@ describe('limits', () => {
     });
   });
 
-  it.each(['set in the 1920s', 'a woman in her 30s', '48 hours to find her'])(
-    'sets no limit for %j',
-    query => {
-      expect(summarizeQuery(query).limits).toEqual([]);
-    },
-  );
+  it.each([
+    'set in the 1920s',
+    'a woman in her 30s',
+    '48 hours to find her',
+    'an eighty year old thief',
+  ])('sets no limit for %j', query => {
+    expect(summarizeQuery(query).limits).toEqual([]);
+  });
 });
 
 describe('reference films', () => {

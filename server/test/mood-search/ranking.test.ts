@@ -112,6 +112,15 @@ describe('exclusions', () => {
     expect(getResultTitles(index, 'a heist under 100 minutes')).toEqual(['100']);
   });
 
+  it.each([
+    ['a heist film', []],
+    ['a heist under 45 minutes', ['Short']],
+  ])('offers a short film only on request: %j finds %j', async (query, expectedTitles) => {
+    const index = await buildTestIndex([{ title: 'Short', runtime: 30, keywords: ['heist'] }]);
+
+    expect(getResultTitles(index, query)).toEqual(expectedTitles);
+  });
+
   it('answers a query that has only an era', async () => {
     const index = await buildTestIndex(
       [1979, 1980, 1989, 1990, null].map(year => ({ title: String(year), year })),

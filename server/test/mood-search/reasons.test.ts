@@ -1,3 +1,4 @@
+import { times } from 'lodash-es';
 import { expect, it } from 'vitest';
 
 import { GENRE } from '../../src/tmdb/genres.js';
@@ -42,6 +43,35 @@ it('rewords a keyword that reads as a tag', async () => {
   const reason = await getReason({ keywords: ['father son relationship'] }, 'about fatherhood');
 
   expect(reason).toBe('A drama about a father and son');
+});
+
+it('uses only one of two synonyms', async () => {
+  const reason = await getReason({ keywords: ['tense', 'suspenseful'] }, 'something tense');
+
+  expect(reason).toBe('A tense drama');
+});
+
+it.each([
+  ['A man tells his life story.', 'A feel-good drama'],
+  ['A man with autism tells his life story.', 'A feel-good drama about autism'],
+])(
+  'names one of many keywords as the subject only if the overview does: %j',
+  async (overview, expectedReason) => {
+    const keywords = ['feelgood', 'autism', ...times(20, index => `subplot${index}`)];
+
+    const reason = await getReason({ keywords, overview }, 'cheer me up');
+
+    expect(reason).toBe(expectedReason);
+  },
+);
+
+it('does not call a film a romcom unless romance is one of its genres', async () => {
+  const reason = await getReason(
+    { keywords: ['romcom', 'macabre'], genreIds: [GENRE.comedy] },
+    'something dark',
+  );
+
+  expect(reason).toBe('A macabre comedy');
 });
 
 it('uses "an" before a vowel', async () => {

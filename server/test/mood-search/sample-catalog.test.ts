@@ -32,6 +32,20 @@ it('offers only G and PG films to watch with children', () => {
   expect(new Set(films.map(film => film.certification))).toEqual(new Set(['G', 'PG']));
 });
 
+it('offers no R-rated film to watch with a grandparent', () => {
+  const films = getResults(index, "something to watch with my grandma that won't bore me");
+
+  expect(films).toHaveLength(10);
+  expect(films.map(film => film.certification)).not.toContain('R');
+});
+
+it.each(['lorem ipsum dolor sit amet', 'what is the weather tomorrow'])(
+  'finds nothing for %j',
+  query => {
+    expect(getResults(index, query)).toEqual([]);
+  },
+);
+
 it.each([WINTER_QUERY, 'a clever heist', 'something scary', 'like Amelie but darker'])(
   'gives ten different reasons for %j',
   query => {

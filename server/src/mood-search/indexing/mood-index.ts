@@ -4,6 +4,7 @@ import { chunk, orderBy } from 'lodash-es';
 
 import type { Concept } from '../lexicon/concept.js';
 import { CONCEPTS } from '../lexicon/concepts.js';
+import { getSimilarityWeight } from '../lexicon/similarity-weights.js';
 import { scoreConcept } from './concept-scores.js';
 import { addScores, getScore, type FilmScores } from './film-scores.js';
 import { createFilmConverter, type IndexedFilm, type SearchableFilm } from './indexed-film.js';
@@ -18,7 +19,7 @@ export interface MoodIndex {
   textIndex: TextIndex;
   titleIndex: TitleIndex;
   scoresByConcept: Map<Concept, FilmScores>;
-  /** The Euclidean norm of each film's scores over all concepts. */
+  /** The Euclidean norm of each film's concept scores, each times its similarity weight. */
   conceptNorms: FilmScores;
 }
 
@@ -43,9 +44,10 @@ export async function buildMoodIndex(searchableFilms: SearchableFilm[]): Promise
   for (const concept of CONCEPTS) {
     const scores = scoreConcept(concept, films, textIndex);
     scoresByConcept.set(concept, scores);
+    const weight = getSimilarityWeight(concept);
     addScores(
       squareSums,
-      scores.map(score => score ** 2),
+      scores.map(score => (weight * score) ** 2),
     );
     await yieldToEventLoop();
   }

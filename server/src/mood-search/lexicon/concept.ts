@@ -8,8 +8,10 @@ export interface Concept {
   id: string;
   /** What people type when they mean the whole concept. Inflections and articles are ignored. */
   phrases: string[];
-  /** Single words that only suggest it, as "blueprints" suggests a heist. Several add up. */
+  /** Single words that suggest it by themselves, as "blueprints" suggests a heist. */
   hints?: string[];
+  /** Ambiguous words that suggest it only together with others: "crew", "bank", "plan". */
+  weakHints?: string[];
   /** TMDB keywords, or words in an overview, which show that a film has the concept. */
   keywords: string[];
   /** Keywords that only make it more likely. */

@@ -1,11 +1,11 @@
-import { memoize, uniq, uniqBy } from 'lodash-es';
+import { memoize, orderBy, uniq, uniqBy } from 'lodash-es';
 
 import { isStopWord } from '../text/stop-words.js';
 import { getPhraseKey } from '../text/words.js';
 import { DEFINING_GENRE_WEIGHT, type Concept } from './concept.js';
 import { CONCEPTS } from './concepts.js';
 
-/** How strongly a term suggests a concept that it does not name, from 0 to 1. */
+/** How strongly some text means a concept. A phrase that names the concept has strength 1. */
 export interface Association {
   concept: Concept;
   strength: number;
@@ -16,8 +16,9 @@ export const getKeywordKeys = memoize((concept: Concept) => ({
   relatedKeys: uniq(concept.relatedKeywords.map(getPhraseKey)),
 }));
 
+/** Keeps digits, because "5 year old" is not the same idiom as "year old". */
 function getContentStems(key: string): string[] {
-  return key.split(' ').filter(stem => !isStopWord(stem));
+  return key.split(' ').filter(stem => !isStopWord(stem) || /\d/.test(stem));
 }
 
 function indexConcepts(getKeys: (concept: Concept) => string[]): Map<string, Concept[]> {
@@ -34,20 +35,22 @@ const BY_PHRASE = indexConcepts(concept => concept.phrases.map(getPhraseKey));
 const BY_KEYWORD = indexConcepts(concept => getKeywordKeys(concept).keys);
 const BY_RELATED_KEYWORD = indexConcepts(concept => getKeywordKeys(concept).relatedKeys);
 const BY_HINT = indexConcepts(concept => concept.hints?.map(getPhraseKey) ?? []);
+const BY_WEAK_HINT = indexConcepts(concept => concept.weakHints?.map(getPhraseKey) ?? []);
 const BY_WORD = indexConcepts(({ phrases, keywords }) =>
   [...phrases, ...keywords].map(getPhraseKey).flatMap(getContentStems),
 );
 
-/** Strongest first. */
-const ASSOCIATION_SOURCES = [
-  { conceptsByKey: BY_KEYWORD, strength: 0.6 },
-  { conceptsByKey: BY_HINT, strength: 0.5 },
-  { conceptsByKey: BY_RELATED_KEYWORD, strength: 0.35 },
-  { conceptsByKey: BY_WORD, strength: 0.3 },
+const EXPLICIT_SOURCES = [
+  { conceptsByKey: BY_HINT, strength: 0.6 },
+  { conceptsByKey: BY_WEAK_HINT, strength: 0.3 },
 ];
 
-/** Weaker associations come from words that many concepts share, such as "life". */
-const MIN_ASSOCIATION_STRENGTH = 0.12;
+const ALL_SOURCES = [
+  ...EXPLICIT_SOURCES,
+  { conceptsByKey: BY_KEYWORD, strength: 0.6 },
+  { conceptsByKey: BY_RELATED_KEYWORD, strength: 0.3 },
+  { conceptsByKey: BY_WORD, strength: 0.3 },
+];
 
 const PHRASE_KEYS_BY_CONTENT = new Map(
   [...BY_PHRASE.keys()].map(key => [getContentStems(key).join(' '), key]),
@@ -66,15 +69,16 @@ export function getNamedConcepts(key: string): Concept[] {
   return BY_PHRASE.get(key) ?? [];
 }
 
-/** "Vault" suggests `heist`. A term that many concepts share suggests each of them less. */
+/** "Vault" suggests `heist`. A key that many concepts share suggests each of them less. */
 export function getAssociations(key: string): Association[] {
-  const associations = ASSOCIATION_SOURCES.flatMap(({ conceptsByKey, strength }) => {
+  const named = getNamedConcepts(key).map(concept => ({ concept, strength: 1 }));
+  // "Bleak" is also a keyword of `dark`, but someone who types it means `bleak`.
+  const sources = named.length > 0 ? EXPLICIT_SOURCES : ALL_SOURCES;
+  const suggested = sources.flatMap(({ conceptsByKey, strength }) => {
     const concepts = conceptsByKey.get(key) ?? [];
     return concepts.map(concept => ({ concept, strength: strength / Math.sqrt(concepts.length) }));
   });
-  return uniqBy(associations, association => association.concept).filter(
-    ({ strength }) => strength >= MIN_ASSOCIATION_STRENGTH,
-  );
+  return uniqBy(orderBy([...named, ...suggested], 'strength', 'desc'), 'concept');
 }
 
 export function findOppositeConcept({ oppositeId }: Concept): Concept | undefined {

@@ -4,7 +4,10 @@ import { CLAUSE_SEPARATOR, stemWord } from '../text/words.js';
 import { splitPhrases } from './phrases.js';
 
 const NEGATION_STEMS = list`no, not, nothing, none, never, without, neither, nor, less, minus,
-  except, avoid, skip, zero, hate, dont, doesnt, isnt, arent, wont, hardly, barely`.map(stemWord);
+  except, avoid, skip, zero, hate, dont, doesnt, isnt, arent, wont`.map(stemWord);
+
+/** A negation after one of these describes a character: "a cop who never takes bribes". */
+const CHARACTER_STEMS = list`who, they`.map(stemWord);
 
 const CONTRAST_STEMS = list`but, just, yet, still, only, though, although, instead, rather, more,
   because`.map(stemWord);
@@ -16,9 +19,14 @@ const TOPIC_STEMS = list`about, with, for, set, where, that, film, movie, story`
 const REWRITES: [pattern: RegExp, replacement: string][] = [
   // "I would love something scary" asks for no love story.
   [/\b(i|we|she|he|they|would) (really |just )?(loves?|adores?|thinks?|hope|guess|enjoys?)\b/g, ''],
+  // "Pretty scary" asks for nothing pretty.
+  [/\bpretty (?!(to|and|but)\b)(?=\w)/g, ''],
   [/\bdying (for|to)\b/g, ''],
   [/\b(anything but|other than|rather than|instead of|(sick|tired|bored|enough) of)\b/g, 'not'],
-  [/\b((cant|cannot) (stand|handle|face|do|take|deal with)|(light|low) on)\b/g, 'not'],
+  [
+    /\b((cant|cannot) (stand|handle|face|do|take|deal with)|(light|low) on|(hardly|barely) any)\b/g,
+    'not',
+  ],
   [/\b(gore|violence|romance|sex|blood|drama) free\b/g, ', no $1 ,'],
   [/\bnon (?!stop|linear|fiction|english|binary)(\w+)/g, ', not $1 ,'],
   [/\bnothing but\b/g, 'only'],
@@ -40,9 +48,9 @@ export function isNegationWord(word: string): boolean {
 function markClause(keys: string[]): QueryPhrase[] {
   const phrases: QueryPhrase[] = [];
   let isNegated = false;
-  for (const key of keys) {
+  for (const [index, key] of keys.entries()) {
     if (NEGATION_STEMS.includes(key)) {
-      isNegated = true;
+      isNegated ||= !CHARACTER_STEMS.includes(keys[index - 1] ?? '');
     } else if (
       CONTRAST_STEMS.includes(key) ||
       (TOPIC_STEMS.includes(key) && phrases.at(-1)?.isNegated)

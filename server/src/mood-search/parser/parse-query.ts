@@ -1,22 +1,15 @@
-import { differenceBy, partition } from 'lodash-es';
+import { difference, map, partition, uniq } from 'lodash-es';
 
 import type { FilmFilter } from '../film-filter.js';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
-import type { Concept } from '../lexicon/concept.js';
-import { findOppositeConcept, getDefiningGenres, getNamedConcepts } from '../lexicon/lookup.js';
+import { findOppositeConcept, getDefiningGenres } from '../lexicon/lookup.js';
 import { normalizeText } from '../text/words.js';
-import { isNegationWord, parseClauses, type QueryPhrase } from './clauses.js';
+import { isNegationWord, parseClauses } from './clauses.js';
 import { extractLimits } from './limits.js';
 import { extractReferenceFilms } from './reference-films.js';
+import { resolveTopics, type Topics } from './topics.js';
 import { correctTypo } from './typos.js';
-
-export interface Topics {
-  /** The concepts that the query names, once for each phrase that names them. */
-  concepts: Concept[];
-  /** The phrase keys of the remaining content words. */
-  terms: string[];
-}
 
 export interface ParsedQuery {
   included: Topics;
@@ -25,14 +18,6 @@ export interface ParsedQuery {
   referenceFilms: IndexedFilm[];
   /** A result must match every one of these. */
   limits: FilmFilter[];
-}
-
-function groupTopics(phrases: QueryPhrase[]): Topics {
-  const keys = [...new Set(phrases.map(phrase => phrase.key))];
-  return {
-    concepts: keys.flatMap(getNamedConcepts),
-    terms: keys.filter(key => getNamedConcepts(key).length === 0),
-  };
 }
 
 function correctTypos(text: string, { textIndex }: MoodIndex): string {
@@ -49,13 +34,17 @@ export function parseQuery(query: string, index: MoodIndex, currentYear: number)
   const limitResult = extractLimits(titleResult.remainingText, currentYear);
   const phrases = parseClauses(correctTypos(limitResult.remainingText, index));
   const [negatedPhrases, includedPhrases] = partition(phrases, phrase => phrase.isNegated);
-  const included = groupTopics(includedPhrases);
+  const includedKeys = map(includedPhrases, 'key');
+  const included = resolveTopics(includedKeys);
   // A word on both sides is a turn of phrase: "jokes about things you should not joke about".
-  const negated = groupTopics(differenceBy(negatedPhrases, includedPhrases, phrase => phrase.key));
+  const negated = resolveTopics(difference(map(negatedPhrases, 'key'), includedKeys));
 
   // "Nothing sad" by itself asks for the opposite.
   if (includedPhrases.length === 0 && titleResult.referenceFilms.length === 0) {
-    included.concepts = negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []);
+    included.concepts = uniq(
+      negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []),
+    );
+    included.associations = included.concepts.map(concept => ({ concept, strength: 1 }));
   }
 
   // "Horror, but not too scary" lowers the scariest films and excludes no genre.

@@ -9,18 +9,19 @@ import { splitWords, stemWord } from '../text/words.js';
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
-const LEXICON_WORDS = uniq(
-  CONCEPTS.flatMap(concept => [
-    ...concept.phrases,
-    ...(concept.hints ?? []),
-    ...concept.keywords,
-    ...concept.relatedKeywords,
-  ]).flatMap(splitWords),
-);
-const LEXICON_STEMS = new Set(LEXICON_WORDS.map(stemWord));
+/** Hints are not corrections: a guess at a word that only suggests a concept is too uncertain. */
+const CORRECTION_WORDS = CONCEPTS.flatMap(concept => [
+  ...concept.phrases,
+  ...concept.keywords,
+  ...concept.relatedKeywords,
+]).flatMap(splitWords);
+const HINT_WORDS = CONCEPTS.flatMap(({ hints = [], weakHints = [] }) => [...hints, ...weakHints]);
+const LEXICON_STEMS = new Set(uniq([...CORRECTION_WORDS, ...HINT_WORDS]).map(stemWord));
 
 const dictionary = new MiniSearch({ idField: 'word', fields: ['word'] });
-dictionary.addAll(uniq(LEXICON_WORDS.flatMap(word => [word, `${word}s`])).map(word => ({ word })));
+dictionary.addAll(
+  uniq(CORRECTION_WORDS.flatMap(word => [word, `${word}s`])).map(word => ({ word })),
+);
 
 /** People rarely mistype the first letter, and requiring it prevents most false corrections. */
 function findSimilarWords(word: string, maxEditDistance: number): string[] {

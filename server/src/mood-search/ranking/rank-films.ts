@@ -4,6 +4,8 @@ import { matchesFilter } from '../film-filter.js';
 import { getScore } from '../indexing/film-scores.js';
 import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
+import type { Concept } from '../lexicon/concept.js';
+import { getDefiningGenres } from '../lexicon/lookup.js';
 import type { ParsedQuery } from '../parser/parse-query.js';
 import { createIncludedFacets, createTopicFacets, type Facet } from './facets.js';
 
@@ -13,17 +15,19 @@ const FACET_SCORE_FLOOR = 0.08;
 /** The score from which a film counts as having a facet. */
 const MIN_FACET_SCORE = 0.2;
 
-/** A result has facets of this total weight, or else all of them. */
-const MIN_MATCHED_WEIGHT = 0.55;
+/** A result has a main facet: one of at least this weight, or else the query's heaviest. */
+const MAIN_FACET_WEIGHT = 0.5;
 
 /** A query whose facets all weigh less has only incidental words. */
 const MIN_TOPICAL_WEIGHT = 0.25;
 
-/** More than a film's genres alone can score. */
-const MIN_MODIFIER_SCORE = 0.35;
+/** A film that has a concept's defining genre scores at least about this. */
+const MIN_GENRE_SCORE = 0.5;
 
 /** A result needs this share of the best result's score. */
 const MIN_RELATIVE_SCORE = 0.45;
+
+const MIN_FEATURE_RUNTIME = 60;
 
 /** One more rating point adds 8% to the score, and ten times the votes adds 7%. */
 const RATING_PRIOR_RATE = 0.08;
@@ -52,12 +56,30 @@ function getQualityPrior(film: IndexedFilm): number {
   );
 }
 
-function isGoodMatch(film: IndexedFilm, facets: Facet[]): boolean {
-  const matchedFacets = facets.filter(({ scores }) => getScore(scores, film) >= MIN_FACET_SCORE);
+function getMainFacets(facets: Facet[]): Facet[] {
+  const maxWeight = Math.max(...facets.map(facet => facet.weight));
+  return facets.filter(facet => facet.weight >= Math.min(MAIN_FACET_WEIGHT, maxWeight));
+}
+
+function isGoodMatch(film: IndexedFilm, mainFacets: Facet[]): boolean {
   return (
-    matchedFacets.length === facets.length ||
-    sumBy(matchedFacets, facet => facet.weight) >= MIN_MATCHED_WEIGHT
+    mainFacets.length === 0 ||
+    mainFacets.some(({ scores }) => getScore(scores, film) >= MIN_FACET_SCORE)
   );
+}
+
+/** A short film is a result only if the query's runtime limit asks for one. */
+function isUnrequestedShortFilm({ runtime }: IndexedFilm, { limits }: ParsedQuery): boolean {
+  return (
+    runtime !== null &&
+    runtime < MIN_FEATURE_RUNTIME &&
+    !limits.some(({ maxRuntime = Infinity }) => maxRuntime <= MIN_FEATURE_RUNTIME)
+  );
+}
+
+function hasConcept(film: IndexedFilm, concept: Concept, index: MoodIndex): boolean {
+  const minScore = getDefiningGenres(concept).length > 0 ? MIN_GENRE_SCORE : MIN_FACET_SCORE;
+  return getScore(getConceptScores(index, concept), film) >= minScore;
 }
 
 /** In "like Amélie but darker", resemblance alone is not enough. */
@@ -66,7 +88,7 @@ function matchesModifier(film: IndexedFilm, query: ParsedQuery, index: MoodIndex
   return (
     query.referenceFilms.length === 0 ||
     concepts.length === 0 ||
-    concepts.some(concept => getScore(getConceptScores(index, concept), film) >= MIN_MODIFIER_SCORE)
+    concepts.some(concept => hasConcept(film, concept, index))
   );
 }
 
@@ -79,12 +101,14 @@ export function rankFilms(query: ParsedQuery, index: MoodIndex, maxCount: number
   }
   // "From the 80s" and "no musicals" have no topic, so the prior alone ranks their films.
   const facets = hasTopic ? includedFacets : [];
+  const mainFacets = getMainFacets(facets);
   const negatedFacets = createTopicFacets(query.negated, index);
 
   const results = index.films
     .filter(
       film =>
-        isGoodMatch(film, facets) &&
+        isGoodMatch(film, mainFacets) &&
+        !isUnrequestedShortFilm(film, query) &&
         query.limits.every(limit => matchesFilter(film, limit)) &&
         matchesModifier(film, query, index) &&
         !query.referenceFilms.includes(film),

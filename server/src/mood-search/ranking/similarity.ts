@@ -8,6 +8,8 @@ import {
 import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
 import { getConceptScores, getMainConcepts, type MoodIndex } from '../indexing/mood-index.js';
 import { isToneTag } from '../indexing/tone-tags.js';
+import type { GenreName } from '../lexicon/concept.js';
+import { getSimilarityWeight } from '../lexicon/similarity-weights.js';
 
 const COMPARED_CONCEPT_COUNT = 40;
 
@@ -16,9 +18,9 @@ const WEIGHTS = {
   concepts: 0.5,
   keywords: 0.15,
   genres: 0.1,
-  rating: 0.15,
+  rating: 0.13,
   era: 0.05,
-  language: 0.05,
+  language: 0.07,
 };
 
 /** Films released this many years apart get half of the era part. */
@@ -27,13 +29,21 @@ const ERA_HALF_LIFE_YEARS = 15;
 /** Shared keywords with this total IDF, about two rare ones, get half of the keyword part. */
 const KEYWORD_HALF_SATURATION_IDF = 12;
 
+/** Each of these that only the compared film has changes the mood, and lowers the score. */
+const VIOLENT_GENRES: GenreName[] = ['action', 'crime', 'horror', 'thriller'];
+const ADDED_VIOLENT_GENRE_FACTOR = 0.85;
+
 /** The cosine of the concept scores, so a film with a bit of everything resembles nothing. */
 function scoreSharedConcepts(referenceFilm: IndexedFilm, index: MoodIndex): FilmScores {
   const { films, conceptNorms } = index;
   const dotProducts = new Float32Array(films.length);
   for (const concept of getMainConcepts(index, referenceFilm, COMPARED_CONCEPT_COUNT)) {
     const scores = getConceptScores(index, concept);
-    addScores(dotProducts, scores, getScore(scores, referenceFilm));
+    addScores(
+      dotProducts,
+      scores,
+      getSimilarityWeight(concept) ** 2 * getScore(scores, referenceFilm),
+    );
   }
   const referenceNorm = getScore(conceptNorms, referenceFilm);
   return createFilmScores(
@@ -63,6 +73,12 @@ function scoreSharedGenres(first: IndexedFilm, second: IndexedFilm): number {
   return sharedCount / (first.genres.length + second.genres.length - sharedCount || 1);
 }
 
+function countAddedViolentGenres(referenceFilm: IndexedFilm, film: IndexedFilm): number {
+  return VIOLENT_GENRES.filter(
+    genre => film.genres.includes(genre) && !referenceFilm.genres.includes(genre),
+  ).length;
+}
+
 /** Someone who names a good film expects one as good. Each point below it halves this score. */
 function scoreComparableRating(referenceFilm: IndexedFilm, film: IndexedFilm): number {
   return 0.5 ** Math.max(getRatingOffset(referenceFilm) - getRatingOffset(film), 0);
@@ -88,6 +104,8 @@ export function scoreSimilarity(referenceFilm: IndexedFilm, index: MoodIndex): F
       WEIGHTS.era * scoreSharedEra(referenceFilm, film) +
       (film.originalLanguage === referenceFilm.originalLanguage ? WEIGHTS.language : 0);
     // Any film of the same genre and era reaches about 0.4. Squaring separates the close ones.
-    return similarity ** 2;
+    return (
+      similarity ** 2 * ADDED_VIOLENT_GENRE_FACTOR ** countAddedViolentGenres(referenceFilm, film)
+    );
   });
 }

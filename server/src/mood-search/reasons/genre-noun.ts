@@ -2,7 +2,7 @@ import { compact, orderBy, sumBy } from 'lodash-es';
 
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { Concept, GenreName } from '../lexicon/concept.js';
-import { sharesWord, type Detail } from './details.js';
+import { isRepetition, type Detail } from './details.js';
 
 const NOUNS: Partial<Record<GenreName, string>> = {
   adventure: 'adventure',
@@ -49,7 +49,7 @@ function getLanguageName(
 export function getGenreNouns(film: IndexedFilm, concepts: Concept[], details: Detail[]): string[] {
   const getFit = (genre: GenreName) => sumBy(concepts, concept => concept.genreWeights[genre] ?? 0);
   const genres = orderBy(film.genres, getFit, 'desc');
-  const isNewWord = (word: string) => !details.some(detail => sharesWord(word, detail.text));
+  const isNewWord = (word: string) => !details.some(detail => isRepetition(word, detail.text));
   const noun = genres.flatMap(genre => NOUNS[genre] ?? []).find(isNewWord) ?? 'film';
   const modifier = genres
     .filter(genre => getFit(genre) >= 0)

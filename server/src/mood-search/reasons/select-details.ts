@@ -2,7 +2,7 @@ import { sortBy } from 'lodash-es';
 
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
-import { sharesWord, type Detail, type DetailRole } from './details.js';
+import { contradictsGenres, isRepetition, type Detail, type DetailRole } from './details.js';
 import { findCentralDetails, findFacetDetails, type FacetEvidence } from './evidence.js';
 
 /** Apart from a subject, details beyond one per facet are added only up to this count. */
@@ -20,7 +20,7 @@ const MAX_COUNT_BY_ROLE: Record<DetailRole, number> = {
 function canCombineDetails(first: Detail, second: Detail): boolean {
   const isAmbiguousList =
     first.role === second.role && `${first.text} ${second.text}`.includes(' and ');
-  return !isAmbiguousList && !sharesWord(first.text, second.text);
+  return !isAmbiguousList && !isRepetition(first.text, second.text);
 }
 
 /**
@@ -42,6 +42,7 @@ export function selectDetails(
     const suitableDetail = candidates.find(
       candidate =>
         countRole(candidate.role) < MAX_COUNT_BY_ROLE[candidate.role] &&
+        !contradictsGenres(candidate, film) &&
         details.every(detail => canCombineDetails(detail, candidate)),
     );
     if (suitableDetail) {

@@ -41,11 +41,10 @@ const TEMPLATES: Template[] = [
       addArticle(adjective, 'tale of', subject, setting),
   },
   {
-    // "Grief in a bleak drama"
+    // "A bleak story about grief"
     requiredRoles: ['adjective', 'subject'],
-    optionalRoles: ['form', 'trait'],
-    writeText: ({ adjective, noun, subject, trait }) =>
-      joinWords(subject, 'in', addArticle(adjective, noun), trait),
+    optionalRoles: [],
+    writeText: ({ adjective, subject }) => addArticle(adjective, 'story about', subject),
   },
   {
     // "Bleak and quiet: grief in the snow"

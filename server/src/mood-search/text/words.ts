@@ -21,12 +21,13 @@ const DERIVED_WORD_PATTERN =
 
 /** Other words that the stemmer would merge with an unrelated one: "boxing" with "box". */
 const UNSTEMMED_WORDS = new Set(list`affecting, aging, alienated, amusing, angeles, animated, anime,
-  belonging, biting, boxing, challenging, chilling, crushing, decadent, depressing, devastating,
-  draining, exciting, expecting, gaming, gifted, gripping, grounded, gunfighter, haunting, heroine,
-  hooked, humane, lonely, longing, lovely, loving, marines, missing, moving, outsider, painterly,
-  parenting, philosopher, photographer, prisoner, racing, stirring, stoned, surprising, sweeping,
-  touching, training, tripping, twisted, wedding, widower, witnessed, witnesses, witnessing,
-  wronged`);
+  authorities, belonging, biting, blooded, blues, boxing, challenging, chilling, crushing, decadent,
+  depressing, devastating, draining, engaged, engineer, exciting, expecting, friendly, gaming,
+  gifted, gripping, grounded, gunfighter, hacked, haunting, heroine, hooked, hoping, humane, lights,
+  lonely, longing, lovely, loving, marines, missing, motive, motives, moving, natured, outrageous,
+  outsider, painterly, parenting, philosopher, photographer, plagued, prisoner, racing, ridiculous,
+  spirited, stirring, stoned, surprising, sweeping, tortured, touching, trained, training, tripping,
+  twisted, unearthly, wedding, widower, witnessed, witnesses, witnessing, wrestles, wronged`);
 
 /**
  * Lower-cases `text`, removes accents, apostrophes and symbols, and separates the remaining words

@@ -11,6 +11,7 @@ export const REWORDINGS = {
     nostalgia: 'nostalgic',
     'social realism': 'true-to-life',
     surrealism: 'surreal',
+    tearjerker: 'tear-jerking',
     wuxia: 'wuxia',
   },
   form: {

@@ -35,7 +35,7 @@ export const FORMS = list`action comedy, action thriller, allegory, anarchic com
   romantic comedy, romantic drama, romcom, satire, sci-fi horror, screwball comedy, sex comedy,
   silent film, slapstick comedy, slasher, social satire, space adventure, space opera,
   space western, spaghetti western, spoof, sports documentary, spy thriller, supernatural horror,
-  survival horror, swashbuckler, tearjerker, tech noir, teen comedy, teen drama, teen horror,
+  survival horror, swashbuckler, tech noir, teen comedy, teen drama, teen horror,
   teen movie, tragedy, tragicomedy, whodunit, workplace comedy`;
 
 /** Completes "a thriller …". */
