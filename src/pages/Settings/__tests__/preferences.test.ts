@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { resumeApp, services } from '@/testing';
+import { goOffline, resumeApp, services } from '@/testing';
 import {
   enterText,
   getButton,
