@@ -24,6 +24,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: APP_URL,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
@@ -53,6 +54,8 @@ export default defineConfig({
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless mode otherwise skips the check for the web packages, with a warning.
+        EXPO_NO_WEB_SETUP: '0',
       },
       url: APP_URL,
       timeout: 600_000,
