@@ -5,25 +5,13 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/health` }),
     }),
     createGuestSession: build.mutation<CreateGuestSessionApiResponse, CreateGuestSessionApiArg>({
-      query: queryArg => ({
-        url: `/v1/guest-sessions`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/guest-sessions`, method: 'POST', body: queryArg.body }),
     }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
-      query: queryArg => ({
-        url: `/v1/sign-in-codes`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/sign-in-codes`, method: 'POST', body: queryArg.body }),
     }),
     createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
-      query: queryArg => ({
-        url: `/v1/sessions`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/sessions`, method: 'POST', body: queryArg.body }),
     }),
     deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
       query: () => ({ url: `/v1/sessions/current`, method: 'DELETE' }),
@@ -32,11 +20,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/v1/me` }),
     }),
     updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
-      query: queryArg => ({
-        url: `/v1/me`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/me`, method: 'PATCH', body: queryArg.body }),
     }),
     deleteUser: build.mutation<DeleteUserApiResponse, DeleteUserApiArg>({
       query: () => ({ url: `/v1/me`, method: 'DELETE' }),
@@ -45,10 +29,7 @@ const injectedRtkApi = api.injectEndpoints({
       GetOrCreateNightlySetApiResponse,
       GetOrCreateNightlySetApiArg
     >({
-      query: queryArg => ({
-        url: `/v1/nightly-sets/${queryArg.dateKey}`,
-        method: 'PUT',
-      }),
+      query: queryArg => ({ url: `/v1/nightly-sets/${queryArg.dateKey}`, method: 'PUT' }),
     }),
     storeProgress: build.mutation<StoreProgressApiResponse, StoreProgressApiArg>({
       query: queryArg => ({
@@ -85,25 +66,13 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     syncSavedFilms: build.mutation<SyncSavedFilmsApiResponse, SyncSavedFilmsApiArg>({
-      query: queryArg => ({
-        url: `/v1/saved-films/sync`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/saved-films/sync`, method: 'POST', body: queryArg.body }),
     }),
     syncSeenFilms: build.mutation<SyncSeenFilmsApiResponse, SyncSeenFilmsApiArg>({
-      query: queryArg => ({
-        url: `/v1/seen-films/sync`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/seen-films/sync`, method: 'POST', body: queryArg.body }),
     }),
     createMoodSearch: build.mutation<CreateMoodSearchApiResponse, CreateMoodSearchApiArg>({
-      query: queryArg => ({
-        url: `/v1/mood-searches`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/mood-searches`, method: 'POST', body: queryArg.body }),
     }),
     listMoodSearches: build.query<ListMoodSearchesApiResponse, ListMoodSearchesApiArg>({
       query: () => ({ url: `/v1/mood-searches` }),
@@ -112,11 +81,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/v1/entitlement` }),
     }),
     updateEntitlement: build.mutation<UpdateEntitlementApiResponse, UpdateEntitlementApiArg>({
-      query: queryArg => ({
-        url: `/v1/entitlement`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({ url: `/v1/entitlement`, method: 'PUT', body: queryArg.body }),
     }),
   }),
   overrideExisting: false,
@@ -273,6 +238,8 @@ export type UpdateEntitlementApiResponse = /** status 200 OK */ Entitlement;
 export type UpdateEntitlementApiArg = {
   body: {
     receipt: string;
+    /** Updates the subscription only if this account already has it. */
+    isRefresh?: boolean;
   };
 };
 export type ErrorCode =

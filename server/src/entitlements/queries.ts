@@ -32,3 +32,16 @@ export async function upsertSubscription(
     [subscriptionId, userId, plan, expiresAt, inTrial],
   );
 }
+
+export async function updateOwnSubscription(
+  db: Database,
+  userId: string,
+  { subscriptionId, plan, expiresAt, inTrial }: Subscription,
+): Promise<void> {
+  await executeStatement(
+    db,
+    `UPDATE entitlements SET plan = $3, expires_at = $4, in_trial = $5
+     WHERE subscription_id = $1 AND user_id = $2`,
+    [subscriptionId, userId, plan, expiresAt, inTrial],
+  );
+}

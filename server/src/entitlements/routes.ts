@@ -1,7 +1,5 @@
-import { z } from 'zod';
-
 import { defineRoute } from '../http/route.js';
-import { entitlementSchema } from './schemas.js';
+import { entitlementSchema, receiptUploadSchema } from './schemas.js';
 import { getEntitlement, redeemReceipt } from './service.js';
 
 export const entitlementRoutes = [
@@ -19,9 +17,9 @@ export const entitlementRoutes = [
     summary: 'Verify a store receipt and assign its subscription to this account',
     method: 'put',
     path: '/v1/entitlement',
-    request: { body: z.object({ receipt: z.string().min(1) }) },
+    request: { body: receiptUploadSchema },
     response: entitlementSchema,
     errorCodes: ['invalid_receipt', 'account_required'],
-    handle: ({ user, body }, dependencies) => redeemReceipt(dependencies, user, body.receipt),
+    handle: ({ user, body }, dependencies) => redeemReceipt(dependencies, user, body),
   }),
 ];

@@ -15,3 +15,12 @@ export const entitlementSchema = z
   .meta({ id: 'Entitlement' });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const receiptUploadSchema = z.object({
+  receipt: z.string().min(1),
+  isRefresh: z.boolean().optional().meta({
+    description: 'Updates the subscription only if this account already has it.',
+  }),
+});
+
+export type ReceiptUpload = z.infer<typeof receiptUploadSchema>;

@@ -2,8 +2,8 @@ import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { User } from '../users/schemas.js';
 import { assertAccount } from '../users/service.js';
-import { findLatestSubscription, upsertSubscription } from './queries.js';
-import type { Entitlement } from './schemas.js';
+import { findLatestSubscription, updateOwnSubscription, upsertSubscription } from './queries.js';
+import type { Entitlement, ReceiptUpload } from './schemas.js';
 
 export async function getEntitlement(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
@@ -21,13 +21,14 @@ export async function getEntitlement(
 export async function redeemReceipt(
   dependencies: Dependencies,
   user: User,
-  receipt: string,
+  { receipt, isRefresh }: ReceiptUpload,
 ): Promise<Entitlement> {
   assertAccount(user);
   const subscription = await dependencies.receiptVerifier.verifyReceipt(receipt);
   if (!subscription) {
     throw new ApiError('invalid_receipt', 'body.receipt: rejected by the store');
   }
-  await upsertSubscription(dependencies.pool, user.id, subscription);
+  const storeSubscription = isRefresh ? updateOwnSubscription : upsertSubscription;
+  await storeSubscription(dependencies.pool, user.id, subscription);
   return getEntitlement(dependencies, user.id);
 }

@@ -8,7 +8,7 @@ import { createTestGuest, createTestUser, type TestUser } from '../support/users
 const EXPIRES_AT = '2027-02-08T23:00:00.000Z';
 const server = await setUpTestServer();
 
-function uploadReceipt(user: TestUser, overrides: Partial<Subscription> = {}) {
+function uploadReceipt(user: TestUser, overrides: Partial<Subscription> = {}, options = {}) {
   const receipt = createFakeReceipt({
     subscriptionId: 'subscription-1',
     plan: 'monthly',
@@ -16,7 +16,7 @@ function uploadReceipt(user: TestUser, overrides: Partial<Subscription> = {}) {
     inTrial: true,
     ...overrides,
   });
-  return user.api.put('/v1/entitlement').send({ receipt });
+  return user.api.put('/v1/entitlement').send({ receipt, ...options });
 }
 
 it('reports the free plan for a new user', async () => {
@@ -106,4 +106,22 @@ it('moves a subscription to the account that restores it', async () => {
   const previousOwnerResponse = await previousOwner.api.get('/v1/entitlement');
   expect(newOwnerResponse.body.isPro).toBe(true);
   expect(previousOwnerResponse.body).toMatchObject({ isPro: false, expiresAt: null });
+});
+
+it("refreshes the account's own subscription", async () => {
+  const user = await createTestUser(server);
+  await uploadReceipt(user);
+
+  const response = await uploadReceipt(user, { inTrial: false }, { isRefresh: true });
+
+  expect(response.body).toMatchObject({ isPro: true, inTrial: false });
+});
+
+it("does not move another account's subscription on a refresh", async () => {
+  const owner = await createTestUser(server);
+  await uploadReceipt(owner);
+
+  const response = await uploadReceipt(await createTestUser(server), {}, { isRefresh: true });
+
+  expect(response.body.isPro).toBe(false);
 });

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 
 import { UNOBSERVED_MUTATION, UNOBSERVED_QUERY } from '@/api/baseApi';
 import { rethrowUnlessPermanent } from '@/api/errors';
-import { api } from '@/api/generated';
+import { api, type UpdateEntitlementApiArg } from '@/api/generated';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import type { StoreEntitlement } from '@/services/types';
 
@@ -25,11 +25,10 @@ const getStoreEntitlement =
     pTimeout(services.billing.getEntitlement(), { milliseconds: REQUEST_TIMEOUT_MS });
 
 const uploadReceipt =
-  (receipt: string): AsyncAppThunk =>
+  (body: UpdateEntitlementApiArg['body']): AsyncAppThunk =>
   async dispatch => {
     try {
-      const request = { body: { receipt } };
-      await dispatch(updateEntitlement.initiate(request, UNOBSERVED_MUTATION)).unwrap();
+      await dispatch(updateEntitlement.initiate({ body }, UNOBSERVED_MUTATION)).unwrap();
     } catch (error) {
       rethrowUnlessPermanent(error);
       dispatch(discardReceipt());
@@ -46,14 +45,17 @@ export const pushReceipt =
     }
     const receipt = selectReceipt(getState()) ?? (await dispatch(getStoreEntitlement()))?.receipt;
     if (receipt !== undefined) {
-      await dispatch(uploadReceipt(receipt));
+      await dispatch(uploadReceipt({ receipt }));
     } else if (selectReceipt(getState()) === null && !purchaseMutex.isLocked()) {
       // Checked again, because a purchase can start or complete while the store is being asked.
       dispatch(stopExpectingReceipt());
     }
   };
 
-/** Reads the server's entitlement, and has it verified again when the store disagrees. */
+/**
+ * Reads the server's entitlement, and has it verified again when the store disagrees. On a shared
+ * phone the store's subscription can be another account's, which `isRefresh` leaves with its owner.
+ */
 export const pullEntitlement = (): AsyncAppThunk => async (dispatch, getState) => {
   if (!selectIsSignedIn(getState())) {
     return;
@@ -61,7 +63,6 @@ export const pullEntitlement = (): AsyncAppThunk => async (dispatch, getState) =
   const { isPro, expiresAt } = await dispatch(
     getEntitlement.initiate(undefined, UNOBSERVED_QUERY),
   ).unwrap();
-  // On a shared phone the store's subscription can be another account's. Only Restore moves it.
   if (expiresAt === null) {
     return;
   }
@@ -70,9 +71,9 @@ export const pullEntitlement = (): AsyncAppThunk => async (dispatch, getState) =
   const lastReceipt = selectReceipt(getState());
   if (storeEntitlement && Date.parse(storeEntitlement.expiresAt) !== Date.parse(expiresAt)) {
     // The subscription renewed or changed plan.
-    await dispatch(uploadReceipt(storeEntitlement.receipt));
+    await dispatch(uploadReceipt({ receipt: storeEntitlement.receipt, isRefresh: true }));
   } else if (!storeEntitlement && isPro && lastReceipt !== null) {
     // The store withdrew the subscription, for example after a refund.
-    await dispatch(uploadReceipt(lastReceipt));
+    await dispatch(uploadReceipt({ receipt: lastReceipt, isRefresh: true }));
   }
 };
