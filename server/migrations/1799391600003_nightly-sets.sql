@@ -11,6 +11,8 @@ CREATE TABLE nightly_sets (
   replay_count integer NOT NULL DEFAULT 0 CHECK (replay_count IN (0, 1)),
   -- Identifies the preferences that the films were selected for; NULL if they are unknown.
   preferences_key text,
+  -- Copied from the winner, so that selection reads a user's past nights without a join.
+  winner_genre_ids integer[],
   -- Optimistic lock: a write succeeds only on the version that it read.
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL,

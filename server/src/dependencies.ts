@@ -5,6 +5,7 @@ import { createProviderRefresher, type ProviderRefresher } from './films/provide
 import type { Logger } from './logger.js';
 import type { Mailer } from './mailer.js';
 import { createLiveMoodIndex, type LiveMoodIndex } from './mood-search/live-index.js';
+import { createFilmCache, type FilmCache } from './nightly-sets/film-cache.js';
 import type { TmdbClient } from './tmdb/client.js';
 
 /** What an entry point or a test supplies. */
@@ -23,6 +24,7 @@ export interface ExternalDependencies {
 
 /** Adds the state that each server instance keeps in memory. */
 export interface Dependencies extends ExternalDependencies {
+  filmCache: FilmCache;
   providerRefresher: ProviderRefresher;
   moodIndex: LiveMoodIndex;
 }
@@ -30,6 +32,7 @@ export interface Dependencies extends ExternalDependencies {
 export function createDependencies(external: ExternalDependencies): Dependencies {
   return {
     ...external,
+    filmCache: createFilmCache(external.pool),
     providerRefresher: createProviderRefresher(external),
     moodIndex: createLiveMoodIndex(external),
   };

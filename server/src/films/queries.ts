@@ -15,19 +15,30 @@ export const FILM_SUMMARY_JSON = `(
   SELECT to_json(summary) FROM (SELECT ${FILM_SUMMARY_COLUMNS}) AS summary
 )`;
 
-export const FILM_COLUMNS = `
+const FILM_COLUMNS = `
   ${FILM_SUMMARY_COLUMNS},
   films.overview,
   films.genre_ids AS "genreIds",
   films.certification,
   films.original_language AS "originalLanguage",
   films.trailer_url AS "trailerUrl",
-  format_timestamp(films.fetched_at) AS "fetchedAt"`;
+  films.fetched_at AS "fetchedAt"`;
 
 export function findFilm(db: Database, tmdbId: number): Promise<Film | undefined> {
   return queryOptionalRow<Film>(db, `SELECT ${FILM_COLUMNS} FROM films WHERE tmdb_id = $1`, [
     tmdbId,
   ]);
+}
+
+/** Returns the films in the order of `tmdbIds`. */
+export function findFilms(db: Database, tmdbIds: number[]): Promise<Film[]> {
+  return queryRows<Film>(
+    db,
+    `SELECT ${FILM_COLUMNS} FROM films
+     WHERE tmdb_id = ANY($1)
+     ORDER BY array_position($1, tmdb_id)`,
+    [tmdbIds],
+  );
 }
 
 /** Returns the ids of `tmdbIds` that have no row. */

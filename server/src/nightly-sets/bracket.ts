@@ -22,3 +22,7 @@ export function getSetState({ picks }: Progress): SetState {
   }
   return picks.length === BRACKET_ROUND_COUNT ? 'decided' : 'inProgress';
 }
+
+export function listAllFilmIds({ filmIds, alternateFilmIds }: Progress): number[] {
+  return [...filmIds, ...alternateFilmIds];
+}

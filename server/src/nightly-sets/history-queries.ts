@@ -26,7 +26,7 @@ export function findSelectionHistory(
   return queryRow<SelectionHistory>(
     db,
     `WITH other_sets AS (
-       SELECT date_key, theme_id, film_ids, ${WINNER_FILM_ID} AS winner_film_id
+       SELECT date_key, theme_id, film_ids, winner_genre_ids
        FROM nightly_sets WHERE user_id = $1 AND date_key <> $2
      )
      SELECT
@@ -41,8 +41,7 @@ export function findSelectionHistory(
          WHERE date_key >= $2 - ${REPEAT_WINDOW_DAYS} ORDER BY date_key
        )) AS "recentFilmIds",
        to_json(ARRAY(
-         SELECT DISTINCT unnest(genre_ids) FROM films
-         WHERE tmdb_id = ANY(ARRAY(SELECT winner_film_id FROM other_sets))
+         SELECT DISTINCT unnest(winner_genre_ids) FROM other_sets
        )) AS "winnerGenreIds",
        to_json(ARRAY(
          SELECT theme_id FROM other_sets WHERE date_key IN ($2 - 1, $2 + 1)

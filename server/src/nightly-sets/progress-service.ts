@@ -6,6 +6,7 @@ import type { Dependencies } from '../dependencies.js';
 import { findUnknownFilmIds } from '../films/queries.js';
 import { ApiError } from '../http/errors.js';
 import type { User } from '../users/schemas.js';
+import { listAllFilmIds } from './bracket.js';
 import { isUploadableDateKey } from './date-key.js';
 import { mergeProgress } from './merge-progress.js';
 import { buildPreferencesKey } from './preferences.js';
@@ -18,7 +19,7 @@ import { validateProgress } from './validate-progress.js';
 
 /** Merges a device's version of a night into the stored set, which is created if it is missing. */
 export async function storeProgress(
-  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  { pool, clock, filmCache }: Pick<Dependencies, 'pool' | 'clock' | 'filmCache'>,
   user: User,
   dateKey: string,
   progress: Progress,
@@ -38,12 +39,12 @@ export async function storeProgress(
       preferencesKey: inferPreferencesKey(progress, storedSet, user),
     });
   });
-  return buildSetResponse(set);
+  return buildSetResponse(filmCache, set);
 }
 
 function findAddedFilmIds(progress: Progress, storedSet: StoredSet | undefined): number[] {
-  const storedFilmIds = storedSet?.films.map(film => film.tmdbId) ?? [];
-  return difference([...progress.filmIds, ...progress.alternateFilmIds], storedFilmIds);
+  const storedFilmIds = storedSet ? listAllFilmIds(storedSet.content) : [];
+  return difference(listAllFilmIds(progress), storedFilmIds);
 }
 
 /** Checks only what differs from `storedSet`, so that an ordinary pick costs no query. */

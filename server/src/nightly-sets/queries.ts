@@ -1,7 +1,6 @@
 import { queryOptionalRow, queryRows, type Database } from '../db/query.js';
-import { FILM_COLUMNS } from '../films/queries.js';
-import type { Film } from '../films/schemas.js';
 import { buildMatchups, getSetState } from './bracket.js';
+import { BRACKET_ROUND_COUNT } from './constants.js';
 import type { Progress } from './schemas.js';
 import { buildSpotlightRounds } from './spotlight.js';
 
@@ -20,7 +19,6 @@ interface SetRow extends SetKey {
   id: string;
   version: number;
   createdAt: string;
-  films: Film[];
 }
 
 export interface StoredSet extends SetRow {
@@ -28,12 +26,7 @@ export interface StoredSet extends SetRow {
 }
 
 const SET_COLUMNS = `
-  id, user_id AS "userId", date_key AS "dateKey", version, created_at AS "createdAt",
-  to_json(ARRAY(
-    SELECT film FROM (SELECT ${FILM_COLUMNS} FROM films) AS film
-    WHERE "tmdbId" = ANY(film_ids || alternate_film_ids)
-    ORDER BY array_position(film_ids || alternate_film_ids, "tmdbId")
-  )) AS films`;
+  id, user_id AS "userId", date_key AS "dateKey", version, created_at AS "createdAt"`;
 
 const SELECT_STORED_SETS = `
   SELECT ${SET_COLUMNS}, json_build_object(
@@ -66,12 +59,15 @@ const WRITE_SET = `
   WITH written AS (
     INSERT INTO nightly_sets (
       user_id, date_key, created_at, theme_id, film_ids, alternate_film_ids, state, replay_count,
-      preferences_key, updated_at
+      preferences_key, updated_at, winner_genre_ids
     )
-    VALUES ($1, $2, $4, $5, $6, $7, $8, $9, $10, $11)
+    VALUES (
+      $1, $2, $4, $5, $6, $7, $8, $9, $10, $11, (SELECT genre_ids FROM films WHERE tmdb_id = $14)
+    )
     ON CONFLICT (user_id, date_key) DO UPDATE
     SET theme_id = $5, film_ids = $6, alternate_film_ids = $7, state = $8, replay_count = $9,
-        preferences_key = $10, updated_at = $11, version = nightly_sets.version + 1
+        preferences_key = $10, updated_at = $11, winner_genre_ids = excluded.winner_genre_ids,
+        version = nightly_sets.version + 1
     WHERE nightly_sets.version = $3
     RETURNING *
   ), removed_matchups AS (
@@ -135,6 +131,7 @@ export async function writeSet(
     content.updatedAt,
     JSON.stringify(playedMatchups),
     JSON.stringify(buildSpotlightRounds(content.spotlightRounds)),
+    content.picks[BRACKET_ROUND_COUNT - 1]?.chosenFilmId,
   ]);
   return row && { ...row, content };
 }

@@ -1,11 +1,15 @@
-import { buildMatchups, getSetState } from './bracket.js';
+import { buildMatchups, getSetState, listAllFilmIds } from './bracket.js';
+import type { FilmCache } from './film-cache.js';
 import type { StoredSet } from './queries.js';
 import type { NightlySet } from './schemas.js';
 import { buildSpotlightRounds } from './spotlight.js';
 import { getStoredTheme } from './theme-rotation.js';
 
-export function buildSetResponse(storedSet: StoredSet): NightlySet {
-  const { id, userId, dateKey, films, createdAt, content } = storedSet;
+export async function buildSetResponse(
+  filmCache: FilmCache,
+  storedSet: StoredSet,
+): Promise<NightlySet> {
+  const { id, userId, dateKey, createdAt, content } = storedSet;
   const addSetId = <Round>(round: Round) => ({ setId: id, ...round });
   return {
     id,
@@ -15,7 +19,7 @@ export function buildSetResponse(storedSet: StoredSet): NightlySet {
     theme: getStoredTheme(content.themeId),
     filmIds: content.filmIds,
     alternateFilmIds: content.alternateFilmIds,
-    films,
+    films: await filmCache.getFilms(listAllFilmIds(content)),
     state: getSetState(content),
     matchups: buildMatchups(content).map(addSetId),
     replayCount: content.replayCount,

@@ -10,12 +10,13 @@ export interface Candidate {
   genreIds: number[];
   runtime: number | null;
   certification: string | null;
-  /** Whether one of the user's services streams the film in the user's country. */
-  isOnUserServices: boolean;
+  /** The services that stream the film in the user's country. */
+  streamProviderIds: number[];
 }
 
 export interface SelectionOptions {
   seed: string;
+  subscribedProviderIds: number[];
   /** Saved and seen films, which are never offered. */
   excludedFilmIds: number[];
   /** The films of the user's other sets within the repeat window, oldest first. */
@@ -49,8 +50,8 @@ export function selectNightlyFilms(
   const lastShownIndexes = new Map(options.recentFilmIds.map((filmId, index) => [filmId, index]));
 
   const rankedFilms = [
-    ...prioritizeUserServices(shuffleByWeight(candidates, options)),
-    ...prioritizeUserServices(fallbackFilms),
+    ...prioritizeUserServices(shuffleByWeight(candidates, options), options),
+    ...prioritizeUserServices(fallbackFilms, options),
   ];
   const rankedIds = rankedFilms.map(film => film.filmId).filter(filmId => !excludedIds.has(filmId));
   const [recentIds, freshIds] = partition(rankedIds, filmId => lastShownIndexes.has(filmId));
@@ -62,8 +63,13 @@ export function selectNightlyFilms(
   };
 }
 
-function prioritizeUserServices(films: Candidate[]): Candidate[] {
-  const [availableFilms, otherFilms] = partition(films, film => film.isOnUserServices);
+function prioritizeUserServices(
+  films: Candidate[],
+  { subscribedProviderIds }: SelectionOptions,
+): Candidate[] {
+  const [availableFilms, otherFilms] = partition(films, film =>
+    subscribedProviderIds.some(providerId => film.streamProviderIds.includes(providerId)),
+  );
   return [...availableFilms, ...otherFilms];
 }
 

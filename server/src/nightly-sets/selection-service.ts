@@ -1,8 +1,8 @@
-import type { Database } from '../db/query.js';
+import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { Theme } from '../themes/theme.js';
 import type { User } from '../users/schemas.js';
-import { findFallbackFilms, findThemeCandidates } from './candidate-queries.js';
+import { findFallbackFilms } from './candidate-queries.js';
 import { SET_FILM_COUNT } from './constants.js';
 import { findSelectionHistory } from './history-queries.js';
 import { hasFilters, matchesFilters } from './preferences.js';
@@ -15,8 +15,9 @@ import {
 } from './select-films.js';
 import { listThemesFrom } from './theme-rotation.js';
 
-interface ThemeRequest {
-  db: Database;
+type SelectionDependencies = Pick<Dependencies, 'pool' | 'filmCache'>;
+
+interface ThemeRequest extends SelectionDependencies {
   user: User;
   theme: Theme;
   options: SelectionOptions;
@@ -24,15 +25,19 @@ interface ThemeRequest {
 
 /**
  * Selects the films of the theme scheduled for `dateKey`, or of the next theme that has enough
- * films for the user's filters. Reads only PostgreSQL, so it works during a TMDB outage.
+ * films for the user's filters. Reads only stored data, so it works during a TMDB outage.
  */
 export async function selectThemeAndFilms(
-  db: Database,
+  { pool, filmCache }: SelectionDependencies,
   user: User,
   dateKey: string,
 ): Promise<FilmSelection & { themeId: string }> {
-  const { adjacentThemeIds, ...history } = await findSelectionHistory(db, user.id, dateKey);
-  const options = { ...history, seed: `${user.id}:${dateKey}` };
+  const { adjacentThemeIds, ...history } = await findSelectionHistory(pool, user.id, dateKey);
+  const options = {
+    ...history,
+    subscribedProviderIds: user.subscribedProviderIds,
+    seed: `${user.id}:${dateKey}`,
+  };
   const themes = listThemesFrom(dateKey).filter(theme => !adjacentThemeIds.includes(theme.id));
 
   // Filters leave many themes short, and a later theme's own films fit better than fallback films.
@@ -41,7 +46,7 @@ export async function selectThemeAndFilms(
     : [selectWithFallback];
   for (const selectFilms of passes) {
     for (const theme of themes) {
-      const selection = await selectFilms({ db, user, theme, options });
+      const selection = await selectFilms({ pool, filmCache, user, theme, options });
       if (selection?.filmIds.length === SET_FILM_COUNT) {
         return { themeId: theme.id, ...selection };
       }
@@ -52,28 +57,38 @@ export async function selectThemeAndFilms(
 }
 
 async function selectFreshCandidates(request: ThemeRequest): Promise<FilmSelection | undefined> {
-  const candidates = await findMatchingFilms(findThemeCandidates, request);
+  const candidates = await findMatchingCandidates(request);
   return needsFallbackFilms(candidates, request.options)
     ? undefined
     : selectNightlyFilms(candidates, [], request.options);
 }
 
 async function selectWithFallback(request: ThemeRequest): Promise<FilmSelection | undefined> {
-  const candidates = await findMatchingFilms(findThemeCandidates, request);
+  const candidates = await findMatchingCandidates(request);
   // The theme is not loaded yet, or the filters rule it out.
   if (candidates.length < SET_FILM_COUNT) {
     return undefined;
   }
   const fallbackFilms = needsFallbackFilms(candidates, request.options)
-    ? await findMatchingFilms(findFallbackFilms, request)
+    ? await findMatchingFallbackFilms(request)
     : [];
   return selectNightlyFilms(candidates, fallbackFilms, request.options);
 }
 
-async function findMatchingFilms(
-  findFilms: (db: Database, theme: Theme, user: User) => Promise<Candidate[]>,
-  { db, user, theme }: ThemeRequest,
-): Promise<Candidate[]> {
-  const films = await findFilms(db, theme, user);
+async function findMatchingCandidates({
+  filmCache,
+  user,
+  theme,
+}: ThemeRequest): Promise<Candidate[]> {
+  const films = await filmCache.getThemeCandidates(theme, user.country);
+  return films.filter(film => matchesFilters(film, user));
+}
+
+async function findMatchingFallbackFilms({
+  pool,
+  user,
+  theme,
+}: ThemeRequest): Promise<Candidate[]> {
+  const films = await findFallbackFilms(pool, theme, user.country);
   return films.filter(film => matchesFilters(film, user));
 }

@@ -1,7 +1,9 @@
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import type { User } from '../users/schemas.js';
+import { listAllFilmIds } from './bracket.js';
 import { listCurrentDateKeys } from './date-key.js';
+import type { FilmCache } from './film-cache.js';
 import { findHistoryRows } from './history-queries.js';
 import { buildPreferencesKey, matchesFilters } from './preferences.js';
 import type { StoredSet } from './queries.js';
@@ -15,18 +17,18 @@ const HISTORY_PAGE_SIZE = 30;
 
 /** Also rebuilds a current set that has no picks and no longer fits the user's preferences. */
 export async function getOrCreateNightlySet(
-  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  { pool, clock, filmCache }: Pick<Dependencies, 'pool' | 'clock' | 'filmCache'>,
   user: User,
   dateKey: string,
 ): Promise<NightlySet> {
   const now = clock.now();
   const set = await updateSet(pool, { userId: user.id, dateKey }, now, async storedSet => {
-    if (storedSet && !needsRebuild(storedSet, user, now)) {
+    if (storedSet && !(await needsRebuild(filmCache, storedSet, user, now))) {
       return storedSet.content;
     }
     validateCurrentDateKey(dateKey, now);
     return {
-      ...(await selectThemeAndFilms(pool, user, dateKey)),
+      ...(await selectThemeAndFilms({ pool, filmCache }, user, dateKey)),
       preferencesKey: buildPreferencesKey(user),
       picks: [],
       // A rebuild during a replay grants no second replay and keeps the best game.
@@ -35,17 +37,24 @@ export async function getOrCreateNightlySet(
       updatedAt: null,
     };
   });
-  return buildSetResponse(set);
+  return buildSetResponse(filmCache, set);
 }
 
-function needsRebuild({ dateKey, content, films }: StoredSet, user: User, now: Date): boolean {
+async function needsRebuild(
+  filmCache: FilmCache,
+  { dateKey, content }: StoredSet,
+  user: User,
+  now: Date,
+): Promise<boolean> {
+  if (content.picks.length > 0) {
+    return false;
+  }
   // The key alone does not suffice: a device can upload films that predate the filters.
+  const films = await filmCache.getFilms(listAllFilmIds(content));
   const fitsPreferences =
     content.preferencesKey === buildPreferencesKey(user) &&
     films.every(film => matchesFilters(film, user));
-  return (
-    !fitsPreferences && content.picks.length === 0 && listCurrentDateKeys(now).includes(dateKey)
-  );
+  return !fitsPreferences && listCurrentDateKeys(now).includes(dateKey);
 }
 
 function validateCurrentDateKey(dateKey: string, now: Date): void {

@@ -176,7 +176,7 @@ describe('fallback films', () => {
     const films = await findFallbackFilms(
       server.pool,
       { ...getScheduledTheme(TONIGHT), discoverParams },
-      user,
+      user.country,
     );
     return films.map(film => film.filmId);
   }

@@ -8,8 +8,10 @@ import {
 } from '../../src/nightly-sets/select-films.js';
 import { GENRE } from '../../src/tmdb/genres.js';
 
+const NETFLIX_ID = 8;
 const OPTIONS: SelectionOptions = {
   seed: 'seed',
+  subscribedProviderIds: [NETFLIX_ID],
   excludedFilmIds: [],
   recentFilmIds: [],
   winnerGenreIds: [],
@@ -21,7 +23,7 @@ function buildCandidates(filmIds: number[], overrides: Partial<Candidate> = {}):
     genreIds: [GENRE.drama],
     runtime: 100,
     certification: null,
-    isOnUserServices: false,
+    streamProviderIds: [],
     ...overrides,
   }));
 }
@@ -59,7 +61,7 @@ it("draws a film with a past winner's genre 1.5 times as often", () => {
 it("takes the films on the user's services first", () => {
   const candidates = [
     ...MANY_CANDIDATES,
-    ...buildCandidates([201, 202], { isOnUserServices: true }),
+    ...buildCandidates([201, 202], { streamProviderIds: [NETFLIX_ID] }),
   ];
 
   const { filmIds } = selectNightlyFilms(candidates, [], OPTIONS);
@@ -68,7 +70,7 @@ it("takes the films on the user's services first", () => {
 });
 
 it("takes the theme's candidates before fallback films on the user's services", () => {
-  const fallbackFilms = buildCandidates([11, 12, 13, 14], { isOnUserServices: true });
+  const fallbackFilms = buildCandidates([11, 12, 13, 14], { streamProviderIds: [NETFLIX_ID] });
 
   const { filmIds } = selectNightlyFilms(buildCandidates([1]), fallbackFilms, OPTIONS);
 

@@ -63,6 +63,7 @@ export async function setUpTestServer(overrides: Overrides = {}): Promise<TestSe
 
   beforeEach(async () => {
     clock.setTime(TEST_START_TIME);
+    dependencies.filmCache.clear();
     await pool.query(
       'DELETE FROM sessions; DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
     );
