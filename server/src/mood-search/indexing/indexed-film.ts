@@ -78,6 +78,10 @@ export function getRatingOffset({ voteAverage, voteCount }: IndexedFilm): number
   return confidence * (voteAverage - TYPICAL_FILM.voteAverage);
 }
 
+export function listTextKeys(film: IndexedFilm): string[] {
+  return [...film.keywordKeys, film.overviewKey, film.taglineKey, film.titleKey];
+}
+
 /** Whether the words of `phraseKey` are adjacent in `textKey`. */
 export function containsPhrase(textKey: string, phraseKey: string): boolean {
   return ` ${textKey} `.includes(` ${phraseKey} `);

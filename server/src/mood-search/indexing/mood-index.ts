@@ -8,7 +8,7 @@ import { getSimilarityWeight } from '../lexicon/similarity-weights.js';
 import { scoreConcept } from './concept-scores.js';
 import { addScores, getScore, type FilmScores } from './film-scores.js';
 import { createFilmConverter, type IndexedFilm, type SearchableFilm } from './indexed-film.js';
-import { createTextIndex, type TextIndex } from './text-index.js';
+import { buildTextIndex, type TextIndex } from './text-index.js';
 import { createTitleIndex, type TitleIndex } from './title-index.js';
 
 const FILMS_PER_BATCH = 50;
@@ -27,18 +27,17 @@ export interface MoodIndex {
 export async function buildMoodIndex(searchableFilms: SearchableFilm[]): Promise<MoodIndex> {
   const convertFilm = createFilmConverter();
   const films: IndexedFilm[] = [];
-  const textIndex = createTextIndex();
   const titleIndex = createTitleIndex();
   for (const batch of chunk(searchableFilms, FILMS_PER_BATCH)) {
     for (const searchableFilm of batch) {
       const film = convertFilm(searchableFilm, films.length);
       films.push(film);
-      textIndex.addFilm(film);
       titleIndex.addFilm(film);
     }
     await yieldToEventLoop();
   }
 
+  const textIndex = await buildTextIndex(films);
   const scoresByConcept = new Map<Concept, FilmScores>();
   const squareSums = new Float32Array(films.length);
   for (const concept of CONCEPTS) {
