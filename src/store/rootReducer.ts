@@ -14,7 +14,6 @@ import { preferencesSlice } from './preferences/slice';
 import { providersSlice } from './providers/slice';
 import { savedFilmsSlice } from './savedFilms/slice';
 import { seenFilmsSlice } from './seenFilms/slice';
-import { retainedChangesSlice } from './session/retainedChangesSlice';
 import { sessionSlice } from './session/slice';
 import { snackbarSlice } from './snackbar/slice';
 import { syncSlice } from './sync/slice';
@@ -29,7 +28,6 @@ export function createRootReducer(persistence: PersistenceOptions) {
     nightlySets: persistSlice(nightlySetsSlice, persistence),
     preferences: persistSlice(preferencesSlice, persistence),
     providers: persistSlice(providersSlice, persistence),
-    retainedChanges: persistSlice(retainedChangesSlice, persistence),
     savedFilms: persistSlice(savedFilmsSlice, persistence),
     seenFilms: persistSlice(seenFilmsSlice, persistence),
     session: persistSlice(sessionSlice, persistence),

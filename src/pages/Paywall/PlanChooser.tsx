@@ -16,7 +16,7 @@ import type { Plan, Product } from '@/services/types';
 import { PlanOption } from './PlanOption';
 import { formatDisclosure } from './planText';
 import { ProBenefits } from './ProBenefits';
-import { useStoreActions } from './useStoreActions';
+import { useBillingActions } from './useBillingActions';
 
 function getPurchaseLabel(product: Product, isSignedIn: boolean): string {
   if (!isSignedIn) {
@@ -26,7 +26,7 @@ function getPurchaseLabel(product: Product, isSignedIn: boolean): string {
 }
 
 export function PlanChooser() {
-  const { isSignedIn, isPending, message, buyPlan, restoreSubscription } = useStoreActions();
+  const { isSignedIn, isPending, message, buyPlan, restoreSubscription } = useBillingActions();
   const { data, isError, refetch } = useGetProductsQuery(undefined);
   const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
   const products = isError ? [] : sortBy(data, ({ plan }) => plan !== 'annual');

@@ -42,7 +42,7 @@ export const entitlementSlice = createSlice({
     builder
       .addCase(clearUserData, () => initialState)
       .addCase(startAccountSession, (state, { payload }) => {
-        state.isReceiptPending = payload.retainedChanges?.isReceiptPending ?? false;
+        state.isReceiptPending = payload.retainedChanges.isReceiptPending ?? false;
       })
       .addMatcher(api.endpoints.getEntitlement.matchFulfilled, (state, { payload }) => {
         // Until the server has the receipt, its answer predates the purchase.

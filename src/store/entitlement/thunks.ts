@@ -4,7 +4,7 @@ import { selectUserId } from '../session/slice';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { expectReceipt, receiveStoreEntitlement, stopExpectingReceipt } from './slice';
 
-export type StoreOutcome =
+export type BillingOutcome =
   'subscribed' | 'cancelled' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed';
 
 /** Does nothing if `userId` was signed out while the store was answering. */
@@ -17,7 +17,7 @@ const applyStoreEntitlement =
   };
 
 export const purchasePlan =
-  (plan: Plan): AsyncAppThunk<StoreOutcome> =>
+  (plan: Plan): AsyncAppThunk<BillingOutcome> =>
   (dispatch, getState, { services, flushStorage, purchaseMutex }) =>
     purchaseMutex.runExclusive(async () => {
       const userId = selectUserId(getState());
@@ -35,7 +35,7 @@ export const purchasePlan =
     });
 
 export const restorePurchase =
-  (): AsyncAppThunk<StoreOutcome> =>
+  (): AsyncAppThunk<BillingOutcome> =>
   async (dispatch, getState, { services }) => {
     const userId = selectUserId(getState());
     try {

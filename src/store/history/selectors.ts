@@ -22,7 +22,7 @@ function createEntries(records: NightlySetRecord[], filmsById: Record<number, Fi
 export const selectHistoryEntries = createSelector(
   [selectDownloadedEntries, selectSetRecords, selectFilmsById, selectDateKey],
   (downloadedEntries, setRecords, filmsById, currentDateKey) => {
-    // Another phone may have decided a set that is unfinished here, so those yield to the server.
+    // `downloadedEntries` override `unfinishedEntries`, which another device may have decided.
     const [decidedEntries, unfinishedEntries] = partition(
       createEntries(Object.values(setRecords), filmsById),
       entry => entry.state === 'decided',

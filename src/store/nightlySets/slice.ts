@@ -41,7 +41,7 @@ export const nightlySetsSlice = createSlice({
       state.byDateKey[payload.dateKey] = { ...payload, isDirty: true };
     },
     /** The server refused the set's progress, so the next pull replaces it. */
-    abandonSetChange(state, { payload: refusedRecord }: PayloadAction<NightlySetRecord>) {
+    discardSetChange(state, { payload: refusedRecord }: PayloadAction<NightlySetRecord>) {
       const record = state.byDateKey[refusedRecord.dateKey];
       if (record?.updatedAt === refusedRecord.updatedAt) {
         record.isDirty = false;
@@ -54,7 +54,7 @@ export const nightlySetsSlice = createSlice({
       .addCase(resetGuestSession, markSetsDirty)
       .addCase(startAccountSession, (state, { payload }) => {
         markSetsDirty(state);
-        for (const record of payload.retainedChanges?.nightlySets ?? []) {
+        for (const record of payload.retainedChanges.nightlySets ?? []) {
           state.byDateKey[record.dateKey] = record;
         }
       })
@@ -81,5 +81,5 @@ export const nightlySetsSlice = createSlice({
   },
 });
 
-export const { storeSetChange, abandonSetChange } = nightlySetsSlice.actions;
+export const { storeSetChange, discardSetChange } = nightlySetsSlice.actions;
 export const { selectSetRecords, selectSetRecord } = nightlySetsSlice.selectors;

@@ -7,7 +7,7 @@ import { selectDateKey } from '../clock/slice';
 import { getDirtyRecords } from '../sync/selectors';
 import type { AsyncAppThunk } from '../types';
 import { createProgressRequest, type NightlySetRecord } from './record';
-import { abandonSetChange, selectSetRecords } from './slice';
+import { discardSetChange, selectSetRecords } from './slice';
 
 const { getOrCreateNightlySet, storeProgress } = api.endpoints;
 
@@ -19,7 +19,7 @@ const pushSet =
       await dispatch(storeProgress.initiate(request, UNOBSERVED_MUTATION)).unwrap();
     } catch (error) {
       rethrowUnlessPermanent(error);
-      dispatch(abandonSetChange(record));
+      dispatch(discardSetChange(record));
     }
   };
 

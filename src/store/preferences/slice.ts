@@ -81,7 +81,7 @@ export const preferencesSlice = createSlice({
         storeServerValues(state, payload.user);
         // An existing account's preferences win over the guest's.
         if (!payload.isGuestUpgrade) {
-          state.dirty = payload.retainedChanges?.preferences ?? {};
+          state.dirty = payload.retainedChanges.preferences ?? {};
         }
       })
       .addMatcher(api.endpoints.getUser.matchFulfilled, (state, { payload }) => {

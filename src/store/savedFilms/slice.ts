@@ -42,7 +42,7 @@ export const savedFilmsSlice = createSlice({
         restartListSync(state);
       })
       .addCase(startAccountSession, (state, { payload }) => {
-        restartListSync(state, payload.retainedChanges?.savedFilms);
+        restartListSync(state, payload.retainedChanges.savedFilms);
       })
       .addCase(expireFilmData, (state, { payload }) => {
         if (state.downloadedAt !== null && state.downloadedAt < payload.fetchedBefore) {

@@ -24,7 +24,7 @@ export const seenFilmsSlice = createSlice({
         restartListSync(state);
       })
       .addCase(startAccountSession, (state, { payload }) => {
-        restartListSync(state, payload.retainedChanges?.seenFilms);
+        restartListSync(state, payload.retainedChanges.seenFilms);
       })
       .addMatcher(api.endpoints.syncSeenFilms.matchFulfilled, (state, { payload, meta }) => {
         applySyncExchange<SeenFilmRecord>(state, {

@@ -8,7 +8,7 @@ import type { AppThunk } from '../types';
 import { selectIsFilmSeen } from './selectors';
 import { selectSeenFilmRecord, storeSeenFilmChange } from './slice';
 
-export interface SeenFilmReplacement {
+interface SeenFilmReplacement {
   dateKey: string;
   seenFilmId: number;
   /** Undefined if the film stayed in the set: picks had started, or no alternate was left. */

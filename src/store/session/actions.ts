@@ -22,7 +22,7 @@ export const startAccountSession = createAction<{
   user: User;
   /** True if the address was new, so that the server attached it to the guest's own row. */
   isGuestUpgrade: boolean;
-  retainedChanges: UnsyncedChanges | undefined;
+  retainedChanges: Partial<UnsyncedChanges>;
 }>('session/startAccountSession');
 
 /** The server no longer knows the guest: every record is kept, and sent to a new guest. */

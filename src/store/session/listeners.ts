@@ -18,8 +18,7 @@ export function addSessionListeners(startListening: StartListening): void {
         await dispatch(wipeLocalData());
         dispatch(showSnackbar('This account was deleted.'));
       } else if (selectIsSignedIn(getState())) {
-        await dispatch(endLocalSession());
-        dispatch(showSnackbar('You were signed out. Sign in to get your films back.'));
+        await dispatch(endLocalSession('You were signed out. Sign in to get your films back.'));
       } else {
         dispatch(resetGuestSession());
       }

@@ -2,10 +2,15 @@ import { UNOBSERVED_MUTATION } from '@/api/baseApi';
 import { api } from '@/api/generated';
 
 import { selectCountry } from '../preferences/slice';
+import { showSnackbar } from '../snackbar/slice';
 import { selectHasUnsyncedChanges, selectUnsyncedChanges } from '../sync/selectors';
 import type { AsyncAppThunk, RootState } from '../types';
 import { clearUserData, startAccountSession, startGuestSession } from './actions';
-import { retainChanges, selectRetainedChanges } from './retainedChangesSlice';
+import {
+  readRetainedChanges,
+  removeRetainedChanges,
+  writeRetainedChanges,
+} from './retainedChanges';
 import { selectUserId } from './slice';
 
 const { createGuestSession, createSession, deleteSession, deleteUser } = api.endpoints;
@@ -37,7 +42,7 @@ export const ensureSession =
 
 export const signInWithCode =
   (email: string, code: string): AsyncAppThunk =>
-  (dispatch, getState, { services, syncMutex }) =>
+  (dispatch, getState, { services, syncMutex, flushStorage }) =>
     syncMutex.runExclusive(async () => {
       const guestId = selectUserId(getState());
       if (guestId === null) {
@@ -48,9 +53,12 @@ export const signInWithCode =
       const { token, user } = await dispatch(
         createSession.initiate({ body }, UNOBSERVED_MUTATION),
       ).unwrap();
+      const retainedChanges = await readRetainedChanges(user.id);
       await services.tokenStorage.setToken(token);
-      const retainedChanges = selectRetainedChanges(getState(), user.id);
       dispatch(startAccountSession({ user, isGuestUpgrade: user.id === guestId, retainedChanges }));
+      // The slices are written first, so that the changes survive if the app is killed here.
+      await flushStorage();
+      await removeRetainedChanges(user.id);
     });
 
 export const wipeLocalData =
@@ -63,14 +71,22 @@ export const wipeLocalData =
 
 /** Signs out on the phone only, keeping unsynced changes for the account's next sign-in. */
 export const endLocalSession =
-  (): AsyncAppThunk =>
-  async (dispatch, getState, { flushStorage }) => {
+  (successMessage?: string): AsyncAppThunk =>
+  async (dispatch, getState) => {
     const userId = selectUserId(getState());
+    let message = successMessage;
     if (userId !== null && selectHasUnsyncedChanges(getState())) {
-      dispatch(retainChanges({ userId, changes: selectUnsyncedChanges(getState()) }));
-      await flushStorage();
+      try {
+        await writeRetainedChanges(userId, selectUnsyncedChanges(getState()));
+      } catch {
+        // Not rethrown: a full disk must not keep the account signed in.
+        message = "You're signed out. This phone had no room to keep your latest changes.";
+      }
     }
     await dispatch(wipeLocalData());
+    if (message !== undefined) {
+      dispatch(showSnackbar(message));
+    }
   };
 
 export const signOutAccount = (): AsyncAppThunk => async (dispatch, getState) => {

@@ -33,7 +33,7 @@ beforeEach(async () => {
   store = await launchAccountStore();
 });
 
-it("evicts the oldest film beyond the limit, sparing tonight's set", async () => {
+it("evicts the oldest film beyond the limit, except those of tonight's set", async () => {
   const films = createFilms(MAX_CACHED_FILM_COUNT);
   storeServerFilms(films);
   // One response fills the cache, where a request per film would take seconds.

@@ -20,6 +20,7 @@ import {
   launchAccountStore,
   launchGuestStore,
   launchStoreOnNewDevice,
+  readStorage,
   restartStore,
   resumeStore,
   revokeAllTokens,
@@ -93,6 +94,14 @@ describe('an account with an unsynced save', () => {
     expect(getServerSavedFilmIds(EMAIL)).toEqual([FILMS.fargo.tmdbId]);
   });
 
+  it('leaves no copy of the save after it signs in again and is deleted', async () => {
+    await signIn(store);
+
+    await store.dispatch(deleteAccount());
+
+    expect(JSON.stringify(await readStorage())).not.toContain('Fargo');
+  });
+
   it('neither shows nor sends the save to another account', async () => {
     await signIn(store, 'bob@example.com');
 
@@ -126,5 +135,5 @@ it('retains nothing of an account that another device deleted', async () => {
   await flushPendingWork();
 
   expect(selectIsOnboarded(store.getState())).toBe(false);
-  expect(store.getState().retainedChanges.byUserId).toEqual({});
+  expect(JSON.stringify(await readStorage())).not.toContain('Fargo');
 });

@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { Plan } from '@/services/types';
-import { purchasePlan, restorePurchase, type StoreOutcome } from '@/store/entitlement/thunks';
+import { purchasePlan, restorePurchase, type BillingOutcome } from '@/store/entitlement/thunks';
 import { selectIsSignedIn } from '@/store/session/slice';
 import type { AsyncAppThunk } from '@/store/types';
 
-const OUTCOME_MESSAGES: Record<StoreOutcome, string | null> = {
+const OUTCOME_MESSAGES: Record<BillingOutcome, string | null> = {
   subscribed: null,
   cancelled: "Purchase cancelled. You weren't charged.",
   purchaseFailed: "The purchase didn't go through. Please try again.",
@@ -15,14 +15,14 @@ const OUTCOME_MESSAGES: Record<StoreOutcome, string | null> = {
   restoreFailed: "Couldn't reach the store. Check your connection and try again.",
 };
 
-export function useStoreActions() {
+export function useBillingActions() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const [isPending, setIsPending] = useState(false);
   const [message, setMessage] = useState<string | null>(null);
 
-  async function runStoreAction(action: AsyncAppThunk<StoreOutcome>): Promise<void> {
+  async function runBillingAction(action: AsyncAppThunk<BillingOutcome>): Promise<void> {
     if (!isSignedIn) {
       navigation.navigate('SignIn');
       return;
@@ -37,7 +37,7 @@ export function useStoreActions() {
     isSignedIn,
     isPending,
     message,
-    buyPlan: (plan: Plan) => void runStoreAction(purchasePlan(plan)),
-    restoreSubscription: () => void runStoreAction(restorePurchase()),
+    buyPlan: (plan: Plan) => void runBillingAction(purchasePlan(plan)),
+    restoreSubscription: () => void runBillingAction(restorePurchase()),
   };
 }
