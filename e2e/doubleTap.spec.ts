@@ -17,6 +17,18 @@ test('a double tap on a film decides one round', async ({ page }) => {
   await expectFilms(page, [firstFilm, fourthFilm]);
 });
 
+test('a double tap on "Replay" does not decide round 1', async ({ page }) => {
+  const [firstFilm, , thirdFilm] = (await continueAsGuest(page)).offeredFilms;
+  await completeGauntlet(page);
+  await tapButton(page, 'Replay tonight');
+
+  await doubleTap(getButton(page, 'Replay'));
+
+  await pickFilm(page, 1, 'left');
+  await pickFilm(page, 2, 'left');
+  await expectFilms(page, [firstFilm, thirdFilm]);
+});
+
 test('a double tap on "Play Spotlight" does not answer the first round', async ({ page }) => {
   await continueAsGuest(page);
   await completeGauntlet(page);

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,6 +10,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ModalHost } from '@/components/ModalHost';
 import { RecoveryScreen } from '@/components/RecoveryScreen';
 import { useRehydratedStore } from '@/hooks/useRehydratedStore';
 import { Router } from '@/router';
@@ -30,9 +30,9 @@ function RehydratedApp() {
       <StoreProvider store={store}>
         {/* Inside the provider, so that recovering from a render error keeps the store. */}
         <ErrorBoundary FallbackComponent={RecoveryScreen}>
-          <BottomSheetModalProvider>
+          <ModalHost>
             <Router />
-          </BottomSheetModalProvider>
+          </ModalHost>
         </ErrorBoundary>
       </StoreProvider>
     )

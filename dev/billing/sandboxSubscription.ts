@@ -10,7 +10,7 @@ const PERIOD_MONTH_COUNTS: Record<Plan, number> = { monthly: 1, annual: 12 };
 // Separate from the app's keys: a store subscription outlives sign-out and account deletion.
 const STORAGE_KEY = 'dev.sandboxSubscription';
 
-export interface SandboxSubscription {
+interface SandboxSubscription {
   subscriptionId: string;
   plan: Plan;
   purchasedAt: string;

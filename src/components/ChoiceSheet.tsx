@@ -4,13 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '@/styles/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
+import { useModalRegistration } from './ModalHost';
 import { Text } from './Text';
 
 export type Choice = ListRowProps & { onPress: () => void };
@@ -38,6 +39,8 @@ export function ChoiceSheet({ title, choices, onDismiss }: ChoiceSheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const hasChosen = useRef(false);
+  const [isOpen, setIsOpen] = useState(true);
+  useModalRegistration(isOpen);
 
   useEffect(() => {
     sheetRef.current?.present();
@@ -49,9 +52,10 @@ export function ChoiceSheet({ title, choices, onDismiss }: ChoiceSheetProps) {
   }, []);
 
   function selectChoice(choice: Choice): void {
-    // The rows stay tappable while the sheet closes.
+    // A closing sheet's rows stay tappable and are not rendered again, so the guard is a ref.
     if (!hasChosen.current) {
       hasChosen.current = true;
+      setIsOpen(false);
       sheetRef.current?.dismiss();
       choice.onPress();
     }

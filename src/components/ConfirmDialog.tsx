@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { radius, spacing, typography } from '@/styles/theme';
 
 import { Button } from './Button';
+import { useModalRegistration } from './ModalHost';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   onDismiss,
   children,
 }: ConfirmDialogProps) {
+  useModalRegistration();
   return (
     <Portal>
       <Dialog visible dismissable={!isPending} onDismiss={onDismiss} style={styles.dialog}>

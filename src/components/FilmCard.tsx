@@ -13,12 +13,14 @@ import { Poster } from './Poster';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Large text leaves a screen no free height for the poster to take. */
-const LARGE_TEXT_POSTER_HEIGHT = 230;
+const MIN_POSTER_HEIGHT = 72;
+/** Large text can leave a screen no free height for the poster to take. */
+const LARGE_TEXT_MIN_POSTER_HEIGHT = 230;
 
 interface FilmCardProps {
   film: FilmSummary;
   onPress: () => void;
+  isDisabled?: boolean;
   /** By default the poster takes the card's free height. */
   posterHeight?: number;
   titleLineCount?: number;
@@ -29,24 +31,26 @@ interface FilmCardProps {
 export function FilmCard({
   film,
   onPress,
+  isDisabled,
   posterHeight,
   titleLineCount = 1,
   accessory,
 }: FilmCardProps) {
   const serviceLabel = useServiceLabel(film.tmdbId);
   const isLargeText = useIsLargeText();
-  const fixedPosterHeight = posterHeight ?? (isLargeText ? LARGE_TEXT_POSTER_HEIGHT : undefined);
+  const minHeight = isLargeText ? LARGE_TEXT_MIN_POSTER_HEIGHT : MIN_POSTER_HEIGHT;
   const filmLabel = formatFilmLabel(film);
   return (
     <View style={styles.card}>
       <Touchable
         aria-label={serviceLabel ? `${filmLabel}, ${serviceLabel.text}` : filmLabel}
+        disabled={isDisabled}
         onPress={onPress}
         style={tw`grow`}
       >
         <Poster
           film={film}
-          style={fixedPosterHeight ? { height: fixedPosterHeight } : styles.flexiblePoster}
+          style={posterHeight ? { height: posterHeight } : { flexGrow: 1, minHeight }}
         >
           <View style={styles.badges}>
             <Badge icon="star" color="rating" label={formatRating(film.voteAverage)} />
@@ -80,7 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  flexiblePoster: { flexGrow: 1, minHeight: 72 },
   badges: {
     flexDirection: 'row-reverse',
     alignItems: 'flex-start',

@@ -26,6 +26,7 @@ export function ScrollScreen({
         key={contentKey}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
       >
         {children}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SNACKBAR_DURATION_MS } from '@/constants/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -13,6 +14,7 @@ interface SnackbarProps {
 
 /** Mounted only while it is shown. A new `key` restarts its 5 seconds. */
 export function Snackbar({ message, onUndo, onDismiss }: SnackbarProps) {
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(message);
   return (
     <PaperSnackbar
@@ -27,6 +29,8 @@ export function Snackbar({ message, onUndo, onDismiss }: SnackbarProps) {
           contentStyle: styles.action,
         }
       }
+      // Paper ignores Reduce Motion when its provider has a custom theme.
+      theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >

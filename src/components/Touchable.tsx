@@ -15,6 +15,8 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      // Otherwise Android dims each child separately, and a poster shows the title card behind it.
+      needsOffscreenAlphaCompositing
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppSelector } from '@/hooks/useAppStore';
 import { AboutPage } from '@/pages/About';
@@ -31,6 +32,8 @@ const MODAL = { presentation: 'fullScreenModal' } as const;
 export function RootStack() {
   const isOnboarded = useAppSelector(selectIsOnboarded);
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  // iOS applies Reduce Motion only to its own transitions, and `SLIDE_UP` is a custom one.
+  const paywallOptions = useReducedMotion() ? FADE : SLIDE_UP;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isOnboarded ? (
@@ -42,7 +45,7 @@ export function RootStack() {
           <Stack.Screen name="Spotlight" component={SpotlightPage} options={FADE} />
           <Stack.Screen name="FilmDetail" component={FilmDetailPage} />
           <Stack.Screen name="History" component={HistoryPage} />
-          <Stack.Screen name="Paywall" component={PaywallPage} options={SLIDE_UP} />
+          <Stack.Screen name="Paywall" component={PaywallPage} options={paywallOptions} />
           <Stack.Screen name="MyServices" component={MyServicesPage} options={MODAL} />
           <Stack.Screen name="About" component={AboutPage} />
         </>

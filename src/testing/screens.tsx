@@ -50,6 +50,12 @@ export function getFilmTitles(): string[] {
     .map(button => String(button.props.accessibilityLabel).replace(/,.*/, ''));
 }
 
+/** Presses the button `name`, and waits until the round that it starts accepts taps. */
+export async function startRound(name: string): Promise<void> {
+  await pressButton(name);
+  await advanceTime(TAP_LOCK_MS);
+}
+
 /** Plays one gauntlet round per title. */
 export async function chooseFilms(...titles: string[]): Promise<void> {
   for (const title of titles) {

@@ -4,7 +4,7 @@ import isISO31661Alpha2 from 'validator/lib/isISO31661Alpha2';
 
 import { matchesSearchText } from './searchText';
 
-export interface Country {
+interface Country {
   code: string;
   name: string;
 }

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 /** The local hour at which a new set arrives. */
-export const EVENING_START_HOUR = 17;
+const EVENING_START_HOUR = 17;
 const MORNING_START_HOUR = 5;
 const DATE_KEY_FORMAT = 'yyyy-MM-dd';
 

@@ -1,7 +1,8 @@
 import compact from 'lodash/compact';
-import { Duration } from 'luxon';
 
 import { GENRE_NAMES } from '@/constants/genres';
+
+import { formatMinutes } from './durationText';
 
 interface FilmFacts {
   tmdbId: number;
@@ -14,10 +15,6 @@ interface FilmFacts {
 /** Joins the known parts of a line of facts. */
 export function joinFacts(facts: readonly (string | number | null | undefined)[]): string {
   return compact(facts).join(' · ');
-}
-
-export function formatMinutes(minutes: number): string {
-  return Duration.fromObject({ minutes }).toFormat(minutes < 60 ? "m'm'" : "h'h' m'm'");
 }
 
 export function formatRating(voteAverage: number): string {

@@ -37,7 +37,7 @@ export function createSpotlightPuzzles<Target>(
   }));
 }
 
-export function getAvailablePoints(widened: boolean): number {
+function getAvailablePoints(widened: boolean): number {
   return widened ? WIDE_CROP_POINTS : TIGHT_CROP_POINTS;
 }
 

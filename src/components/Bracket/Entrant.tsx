@@ -23,18 +23,25 @@ interface EntrantProps {
   film: FilmSummary;
   chosenFilmId: number | undefined;
   posterHeight: number;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
-export function Entrant({ film, chosenFilmId, posterHeight, onPress }: EntrantProps) {
+export function Entrant({ film, chosenFilmId, posterHeight, isDisabled, onPress }: EntrantProps) {
   const { opacity, scale } = getAppearance(film.tmdbId, chosenFilmId);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: withTiming(opacity, { duration: MOTION_DURATION_MS }),
     transform: [{ scale: withTiming(scale, { duration: MOTION_DURATION_MS }) }],
   }));
   return (
-    <Animated.View style={[styles.entrant, animatedStyle]}>
-      <FilmCard film={film} posterHeight={posterHeight} titleLineCount={3} onPress={onPress} />
+    <Animated.View needsOffscreenAlphaCompositing style={[styles.entrant, animatedStyle]}>
+      <FilmCard
+        film={film}
+        posterHeight={posterHeight}
+        titleLineCount={3}
+        isDisabled={isDisabled}
+        onPress={onPress}
+      />
     </Animated.View>
   );
 }

@@ -28,10 +28,11 @@ function Synopsis({ tmdbId }: { tmdbId: number }) {
 interface MatchupViewProps {
   matchup: Matchup<FilmSummary>;
   chosenFilmId: number | undefined;
+  isDisabled: boolean;
   onChoose: (filmId: number) => void;
 }
 
-export function MatchupView({ matchup, chosenFilmId, onChoose }: MatchupViewProps) {
+export function MatchupView({ matchup, chosenFilmId, isDisabled, onChoose }: MatchupViewProps) {
   const cardWidth = (useWindowDimensions().width - 2 * spacing.lg - spacing.md) / 2;
   const posterHeight = cardWidth / POSTER_ASPECT_RATIO;
   const films = [matchup.left, matchup.right];
@@ -44,6 +45,7 @@ export function MatchupView({ matchup, chosenFilmId, onChoose }: MatchupViewProp
             film={film}
             chosenFilmId={chosenFilmId}
             posterHeight={posterHeight}
+            isDisabled={isDisabled}
             onPress={() => onChoose(film.tmdbId)}
           />
         ))}

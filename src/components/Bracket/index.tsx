@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FilmSummary } from '@/api/generated';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
+import { useIsTapLocked } from '@/hooks/useIsTapLocked';
 import { spacing } from '@/styles/theme';
 import { getBracketState, getCurrentMatchup, getWinner, ROUND_COUNT } from '@/utils/bracket';
 
@@ -28,6 +29,7 @@ interface BracketProps {
 /** The gauntlet screen for any four films. The caller stores the picks. */
 export function Bracket({ title, films, chosenFilmIds, onPick, onUndo, onDecided }: BracketProps) {
   const isCompact = useIsCompactScreen();
+  const isTapLocked = useIsTapLocked();
   const currentMatchup = getCurrentMatchup(films, chosenFilmIds);
   const { matchup, chosenFilmId, chooseFilm } = useDisplayedMatchup(currentMatchup, onPick);
   const winner = matchup ? undefined : getWinner(films, chosenFilmIds);
@@ -70,6 +72,7 @@ export function Bracket({ title, films, chosenFilmIds, onPick, onUndo, onDecided
             key={matchup.round}
             matchup={matchup}
             chosenFilmId={chosenFilmId}
+            isDisabled={isTapLocked}
             onChoose={chooseFilm}
           />
         </>

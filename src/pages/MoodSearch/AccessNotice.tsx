@@ -13,7 +13,7 @@ function formatResetTime(resetsAt: string, timeZone: string): string {
   return time === '00:00' ? 'midnight' : time;
 }
 
-/** Says what stands between the user and the next search, if anything does. */
+/** Explains why `access` allows no search, and renders nothing when it allows one. */
 export function AccessNotice({ access }: { access: SearchAccess }) {
   const navigation = useNavigation();
   const timeZone = useAppSelector(selectTimeZone);

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors, spacing } from '@/styles/theme';
 import {
   getQueryLength,
@@ -37,6 +38,8 @@ export function QueryField({ text, isLocked, isPending, onChangeText, onSubmit }
   const length = getQueryLength(text);
   const canSubmit = isQueryValid(text) && !isPending;
   const hintColor = length > MAX_QUERY_LENGTH ? 'accentText' : 'secondaryText';
+  const lengthHint = getLengthHint(length);
+  useAnnouncement(lengthHint);
   return (
     <>
       <SearchField
@@ -68,8 +71,8 @@ export function QueryField({ text, isLocked, isPending, onChangeText, onSubmit }
         }
       />
       <View style={styles.hints}>
-        <Text variant="caption" color={hintColor} aria-live="polite" style={tw`flex-1`}>
-          {getLengthHint(length)}
+        <Text variant="caption" color={hintColor} style={tw`flex-1`}>
+          {lengthHint}
         </Text>
         <Text variant="caption" color={hintColor}>{`${length} / ${MAX_QUERY_LENGTH}`}</Text>
       </View>

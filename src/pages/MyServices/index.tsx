@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import tw from 'twrnc';
 
 import { Button } from '@/components/Button';
 import { OfflineState } from '@/components/OfflineState';
@@ -38,10 +39,12 @@ export function MyServicesPage({ navigation }: PageProps<'MyServices'>) {
       </Text>
       {providers && <ServiceList providers={providers} />}
       {!providers && isError && (
-        <OfflineState
-          message="Connect to see the services in your country."
-          onRetry={retryRequest}
-        />
+        <ScrollView contentContainerStyle={tw`grow`}>
+          <OfflineState
+            message="Connect to see the services in your country."
+            onRetry={retryRequest}
+          />
+        </ScrollView>
       )}
       {!providers && !isError && (
         <View style={styles.section}>

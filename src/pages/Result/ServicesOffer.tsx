@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
+import { OfferNotice } from '@/components/OfferNotice';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useOffer } from '@/hooks/useOffer';
 import { selectPreferences } from '@/store/preferences/slice';
@@ -15,15 +13,12 @@ export function ServicesOffer() {
     return null;
   }
   return (
-    <Notice icon="television-play" message="Get films from the services you have">
-      <Button variant="link" label="Choose" onPress={() => navigation.navigate('MyServices')} />
-      <IconButton
-        icon="close"
-        label="No thanks"
-        color="secondaryText"
-        size={20}
-        onPress={closeOffer}
-      />
-    </Notice>
+    <OfferNotice
+      icon="television-play"
+      message="Get films from the services you have"
+      acceptLabel="Choose"
+      onAccept={() => navigation.navigate('MyServices')}
+      onDismiss={closeOffer}
+    />
   );
 }

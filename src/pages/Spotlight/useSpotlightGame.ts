@@ -1,8 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { TAP_LOCK_MS } from '@/constants/interaction';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIsTapLocked } from '@/hooks/useIsTapLocked';
 import type { NightlySetView } from '@/store/nightlySets/selectors';
 import { recordSpotlightGame } from '@/store/nightlySets/thunks';
 import {
@@ -18,13 +18,7 @@ export function useSpotlightGame({ dateKey, films }: NightlySetView) {
   const [answers, setAnswers] = useState<SpotlightAnswer[]>([]);
   const [roundIndex, setRoundIndex] = useState(0);
   const [isWidened, setIsWidened] = useState(false);
-  const [unlockedRoundIndex, setUnlockedRoundIndex] = useState<number>();
-
-  // A round's buttons appear under the finger that started it.
-  useEffect(() => {
-    const timeout = setTimeout(() => setUnlockedRoundIndex(roundIndex), TAP_LOCK_MS);
-    return () => clearTimeout(timeout);
-  }, [roundIndex]);
+  const isLocked = useIsTapLocked(roundIndex);
 
   function submitAnswer(targetFilmId: number, answerFilmId: number): void {
     const nextAnswers = [...answers, { targetFilmId, answerFilmId, widened: isWidened }];
@@ -49,7 +43,7 @@ export function useSpotlightGame({ dateKey, films }: NightlySetView) {
     answers,
     roundIndex,
     isWidened,
-    isLocked: unlockedRoundIndex !== roundIndex,
+    isLocked,
     widenCrop: () => setIsWidened(true),
     submitAnswer,
     advanceRound,

@@ -9,7 +9,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsCompactScreen } from '@/hooks/useIsCompactScreen';
 import { selectNextSetTimeMs } from '@/store/clock/slice';
 import { spacing } from '@/styles/theme';
-import { formatMinutes } from '@/utils/filmText';
+import { formatDuration, formatMinutes } from '@/utils/durationText';
 
 const TICK_INTERVAL_MS = 1_000;
 
@@ -41,13 +41,15 @@ export function CountdownCard() {
     <Card
       accessible
       role="timer"
-      aria-label={remainingTime.toFormat("'Your next four arrive in' h 'hours' m 'minutes'")}
+      aria-label={formatDuration(remainingTime, "'Your next four arrive in' h 'hours' m 'minutes'")}
       style={styles.card}
     >
       <Text variant="detail" color="secondaryText">
         Your next four arrive in
       </Text>
-      <Text variant={isCompact ? 'screenTitle' : 'hero'}>{remainingTime.toFormat('hh:mm:ss')}</Text>
+      <Text variant={isCompact ? 'screenTitle' : 'hero'}>
+        {formatDuration(remainingTime, 'hh:mm:ss')}
+      </Text>
     </Card>
   );
 }

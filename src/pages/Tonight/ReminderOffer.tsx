@@ -1,6 +1,4 @@
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
+import { OfferNotice } from '@/components/OfferNotice';
 import { ReminderBlockedNotice } from '@/components/ReminderBlockedNotice';
 import { useOffer } from '@/hooks/useOffer';
 import { useReminder } from '@/hooks/useReminder';
@@ -15,15 +13,12 @@ export function ReminderOffer() {
     return <ReminderBlockedNotice />;
   }
   return (
-    <Notice icon="bell-outline" message={`Get a reminder at ${reminderTime} each night?`}>
-      <Button variant="link" label="Remind me" onPress={() => setReminderOn(true)} />
-      <IconButton
-        icon="close"
-        label="No thanks"
-        color="secondaryText"
-        size={20}
-        onPress={closeOffer}
-      />
-    </Notice>
+    <OfferNotice
+      icon="bell-outline"
+      message={`Get a reminder at ${reminderTime} each night?`}
+      acceptLabel="Remind me"
+      onAccept={() => setReminderOn(true)}
+      onDismiss={closeOffer}
+    />
   );
 }

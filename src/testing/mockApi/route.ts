@@ -68,7 +68,7 @@ export function definePublicRoute<Id extends OperationId>(
   operationId: Id,
   method: Method,
   path: string,
-  handle: (request: MockRequest<Id>) => MockResult<Id>,
+  handleRequest: (request: MockRequest<Id>) => MockResult<Id>,
 ) {
   return http[method](`${API_URL}${path}`, async ({ request, params }) => {
     if (!network.isOnline) {
@@ -79,7 +79,7 @@ export function definePublicRoute<Id extends OperationId>(
     const response = createResponse(
       failure
         ? createErrorResponse(failure.code, failure.retryAfterSeconds)
-        : handle({
+        : handleRequest({
             token: request.headers.get('Authorization')?.replace('Bearer ', '') ?? '',
             params: { ...params, ...Object.fromEntries(new URL(request.url).searchParams) },
             body: request.body ? JSON.parse(await request.text()) : undefined,
@@ -94,12 +94,12 @@ export function defineRoute<Id extends OperationId>(
   operationId: Id,
   method: Method,
   path: string,
-  handle: (userData: UserData, request: MockRequest<Id>) => MockResult<Id>,
+  handleRequest: (userData: UserData, request: MockRequest<Id>) => MockResult<Id>,
 ) {
   return definePublicRoute(operationId, method, path, request => {
     const userData = findSessionUser(request.token);
     if (userData) {
-      return handle(userData, request);
+      return handleRequest(userData, request);
     }
     const isUserDeleted = database.userIdsByToken.has(request.token);
     return createErrorResponse(isUserDeleted ? 'account_deleted' : 'unauthorized');

@@ -19,6 +19,7 @@ import {
   pressButton,
   renderApp,
   renderGuestApp,
+  startRound,
 } from '@/testing/screens';
 
 jest.mock('expo-haptics');
@@ -28,7 +29,7 @@ const getRoundIndicator = (round: number) =>
 
 beforeEach(async () => {
   await renderGuestApp();
-  await pressButton('Start');
+  await startRound('Start');
 });
 
 it('pairs films 1 and 2, then 3 and 4, then the two winners', async () => {

@@ -20,6 +20,7 @@ import {
   queryButton,
   renderApp,
   searchMood,
+  startRound,
 } from '@/testing/screens';
 
 const { fargo, jaws, babe, coco, shrek } = FILMS;
@@ -34,7 +35,7 @@ async function openSavedWithWatchedFargo(unwatchedFilms: Film[]): Promise<void> 
 
 /** Chooses the left film of each round. Returns the titles of the four, the winner first. */
 async function playGauntlet(): Promise<string[]> {
-  await pressButton('Help me pick');
+  await startRound('Help me pick');
   const titles = new Set<string>();
   for (let round = 1; round <= 3; round++) {
     const roundTitles = getFilmTitles();
@@ -69,7 +70,7 @@ describe('with four unwatched saved films', () => {
   });
 
   it('returns to round 1 on Undo', async () => {
-    await pressButton('Help me pick');
+    await startRound('Help me pick');
     const firstRoundTitles = getFilmTitles();
     await chooseFilms(...firstRoundTitles.slice(0, 1));
 

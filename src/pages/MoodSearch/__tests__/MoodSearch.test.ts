@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   advanceTime,
@@ -42,6 +43,14 @@ describe('the field', () => {
 
     expect(getButton('Search')).toBeDisabled();
     expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+  });
+
+  it('announces its length hint', async () => {
+    await enterText(FIELD_LABEL, 'snowy');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Use at least 10 characters',
+    );
   });
 
   it('is filled by an example mood without a search', async () => {

@@ -19,6 +19,7 @@ import {
   pressControl,
   queryButton,
   renderApp,
+  startRound,
 } from '@/testing/screens';
 
 const SERVICES_OFFER = 'Get films from the services you have';
@@ -30,7 +31,7 @@ async function openResult(): Promise<void> {
 
 async function replayTonight(): Promise<void> {
   await pressButton('Replay tonight');
-  await pressButton('Replay');
+  await startRound('Replay');
 }
 
 beforeEach(async () => {
@@ -94,8 +95,23 @@ describe('Replay tonight', () => {
     expect(getServerData().nightlySets.get(DATE_KEY)?.state).toBe('decided');
   });
 
+  it('hides Result from screen readers while its dialog is open', async () => {
+    await pressButton('Replay tonight');
+
+    expect(queryButton('Play Spotlight')).not.toBeOnTheScreen();
+  });
+
   it('restarts the gauntlet at round 1', async () => {
     await replayTonight();
+
+    expect(getFilmTitles()).toEqual(['Fargo', 'Alien']);
+  });
+
+  it('does not take the second tap of a double tap as a pick', async () => {
+    await pressButton('Replay tonight');
+    await pressButton('Replay');
+
+    await chooseFilms('Alien');
 
     expect(getFilmTitles()).toEqual(['Fargo', 'Alien']);
   });

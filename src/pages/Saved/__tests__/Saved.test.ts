@@ -101,7 +101,7 @@ describe('a list of three films', () => {
     expect(getWatchedToggle('Fargo')).toBeChecked();
   });
 
-  it('withdraws Undo after 5 seconds', async () => {
+  it('hides Undo after 5 seconds', async () => {
     await swipeRow('Fargo');
 
     await advanceTime(5_500);

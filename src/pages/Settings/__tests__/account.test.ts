@@ -71,9 +71,17 @@ describe('an account', () => {
     await pressControl('switch', 'Family-friendly only');
 
     await pressButton('Sign out');
+
     expect(screen.getByText("Some changes haven't synced")).toBeOnTheScreen();
+  });
+
+  it('signs out with unsynced changes after confirming', async () => {
+    await goOffline();
+    await pressControl('switch', 'Family-friendly only');
+    await pressButton('Sign out');
 
     await pressButton('Sign out anyway');
+
     expect(getButton('Continue as guest')).toBeOnTheScreen();
   });
 

@@ -2,9 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import type { Film } from '@/api/generated';
-import { TAP_LOCK_MS } from '@/constants/interaction';
 import {
-  advanceTime,
   DATE_KEY,
   decideCurrentSet,
   FILMS,
@@ -13,22 +11,17 @@ import {
   launchGuestStore,
   resumeApp,
 } from '@/testing';
-import { getButton, getHeading, pressButton, renderApp } from '@/testing/screens';
+import { getButton, getHeading, pressButton, renderApp, startRound } from '@/testing/screens';
 
 const SET_FILMS = [FILMS.fargo, FILMS.alien, FILMS.heat, FILMS.jaws];
 
 const getCropImage = () => screen.getByRole('img', { name: /crop of a poster/ }).findByType(Image);
 
-/** Tells the target from the poster, as a player does. */
+/** Identifies the target film by the crop's image URL. */
 function findTitle(outcome: 'correct' | 'wrong'): string {
   const posterUrl: string = getCropImage().props.source;
   const isTarget = (film: Film) => posterUrl.endsWith(`w500${film.posterPath}`);
   return SET_FILMS.find(film => isTarget(film) === (outcome === 'correct'))?.title ?? '';
-}
-
-async function startRound(buttonLabel: string): Promise<void> {
-  await pressButton(buttonLabel);
-  await advanceTime(TAP_LOCK_MS);
 }
 
 async function playGame(outcome: 'correct' | 'wrong'): Promise<void> {
@@ -45,8 +38,11 @@ beforeEach(async () => {
   await startRound('Play Spotlight');
 });
 
-it('shows four titles and a crop whose label does not give the answer away', () => {
+it("labels the crop without the film's title", () => {
   expect(screen.getByRole('img', { name: 'A tight crop of a poster' })).toBeOnTheScreen();
+});
+
+it('offers the four titles as answers', () => {
   SET_FILMS.forEach(({ title }) => expect(getButton(title)).toBeEnabled());
 });
 
@@ -65,12 +61,19 @@ it('gives 1 point after widening', async () => {
   expect(getHeading('Correct! +1')).toBeOnTheScreen();
 });
 
-it('reveals the poster after a wrong answer, and takes no second answer', async () => {
+it('reveals the poster after a wrong answer', async () => {
   const correctTitle = findTitle('correct');
 
   await pressButton(findTitle('wrong'));
 
   expect(screen.getByRole('img', { name: `The poster of ${correctTitle}` })).toBeOnTheScreen();
+});
+
+it('accepts no second answer', async () => {
+  const correctTitle = findTitle('correct');
+
+  await pressButton(findTitle('wrong'));
+
   expect(getButton(correctTitle)).toBeDisabled();
 });
 

@@ -66,6 +66,14 @@ it('unmarks a seen film that is still in the set', async () => {
   expect(getServerSeenFilmIds()).toEqual([]);
 });
 
+it('hides Tonight from screen readers while it is open', async () => {
+  await renderGuestApp();
+
+  await openSheet('Options for Heat');
+
+  expect(getFilmTitles()).toEqual([]);
+});
+
 it('saves a film', async () => {
   await renderGuestApp();
 

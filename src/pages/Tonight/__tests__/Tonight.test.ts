@@ -39,6 +39,14 @@ describe('an undecided set', () => {
     expect(getButton('Start')).toBeEnabled();
   });
 
+  it('disables round 1 for the second tap of a double tap on Start', async () => {
+    await renderGuestApp();
+
+    await pressButton('Start');
+
+    expect(getButton('Fargo')).toBeDisabled();
+  });
+
   it('offers Continue after a pick', async () => {
     await pickFilms(await launchGuestStore(), [FILMS.fargo]);
 
