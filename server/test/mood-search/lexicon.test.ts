@@ -1,5 +1,7 @@
+import { difference } from 'lodash-es';
 import { expect, it } from 'vitest';
 
+import { COMPARATIVES } from '../../src/mood-search/lexicon/comparatives.js';
 import { CONCEPTS } from '../../src/mood-search/lexicon/concepts.js';
 import { findOppositeConcept } from '../../src/mood-search/lexicon/lookup.js';
 import { parseQuery } from '../../src/mood-search/parser/parse-query.js';
@@ -23,6 +25,12 @@ it('keeps genre weights between -1 and 1', () => {
   const weights = CONCEPTS.flatMap(concept => Object.values(concept.genreWeights));
 
   expect(weights.filter(weight => Math.abs(weight) > 1)).toEqual([]);
+});
+
+it('has a concept for every comparative', () => {
+  const phrases = CONCEPTS.flatMap(concept => concept.phrases);
+
+  expect(difference(COMPARATIVES, phrases)).toEqual([]);
 });
 
 it('parses every phrase as its concept', () => {

@@ -179,6 +179,19 @@ describe('reference films', () => {
     });
   });
 
+  it.each([
+    ['like Amelie but darker', ['dark']],
+    ['like Alien with more action', ['action']],
+    ['something dark like Alien', []],
+    ['a thriller like Jaws', []],
+    ['more horror like Alien', []],
+    ['something darker', []],
+  ])('finds in %j the comparatives %j', (query, expectedIds) => {
+    const { increasedConcepts } = parseQuery(query, index, CURRENT_YEAR);
+
+    expect(increasedConcepts.map(concept => concept.id)).toEqual(expectedIds);
+  });
+
   it('takes the best-known film of those with one title', () => {
     const { referenceFilms } = parseQuery('something like Dune', index, CURRENT_YEAR);
 

@@ -159,3 +159,31 @@ describe('reference films', async () => {
     expect(getResultTitles(index, 'like Amelie but darker')).not.toContain('Similar');
   });
 });
+
+describe('comparatives', async () => {
+  const keywords = ['heist', 'paris, france'];
+  const index = await buildTestIndex([
+    { title: 'Rififi', keywords: [...keywords, 'grim'] },
+    { title: 'Equally dark', keywords: [...keywords, 'grim'] },
+    { title: 'Darker', keywords: [...keywords, 'grim', 'morbid', 'brooding', 'disturbing'] },
+    { title: 'Less dark', keywords },
+  ]);
+
+  it.each([
+    ['like Rififi but darker', 'Darker'],
+    ['like Rififi but more dark', 'Darker'],
+    ['like Rififi but less dark', 'Less dark'],
+  ])('answers %j with only the film %j', (query, expectedTitle) => {
+    expect(getResultTitles(index, query)).toEqual([expectedTitle]);
+  });
+
+  it('accepts an equally strong film when the named film is near the maximum', async () => {
+    const scaryFilm = { genreIds: [GENRE.horror], keywords: ['scary', 'haunting', 'demon'] };
+    const horrorIndex = await buildTestIndex([
+      { ...scaryFilm, title: 'Hereditary' },
+      { ...scaryFilm, title: 'Equally scary' },
+    ]);
+
+    expect(getResultTitles(horrorIndex, 'like Hereditary but scarier')).toEqual(['Equally scary']);
+  });
+});

@@ -26,6 +26,12 @@ it('answers a rough day with comforting films', () => {
   );
 });
 
+it('keeps a lighthearted film out of the top five for "darker"', () => {
+  const titles = getResultTitles(index, 'like Amelie but darker');
+
+  expect(titles.slice(0, 5)).not.toContain('The Grand Budapest Hotel');
+});
+
 it('offers only G and PG films to watch with children', () => {
   const films = getResults(index, 'something funny to watch with my kids');
 

@@ -1,3 +1,4 @@
+import { COMPARATIVES } from '../lexicon/comparatives.js';
 import { list } from '../text/list.js';
 import { isStopWord } from '../text/stop-words.js';
 import { CLAUSE_SEPARATOR, stemWord } from '../text/words.js';
@@ -14,6 +15,8 @@ const CONTRAST_STEMS = list`but, just, yet, still, only, though, although, inste
 
 /** These end a negation once it has an object: "a not too sad film about friendship". */
 const TOPIC_STEMS = list`about, with, for, set, where, that, film, movie, story`.map(stemWord);
+
+const COMPARATIVE_STEMS = COMPARATIVES.map(stemWord);
 
 /** Reduces other constructions to a negation word, a clause boundary or nothing. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
@@ -36,9 +39,11 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\bwith (?=(his|her|their)\b)/g, 'and '],
 ];
 
-export interface QueryPhrase {
+interface QueryPhrase {
   key: string;
   isNegated: boolean;
+  /** As in "darker", "more romantic" and, negated, "less violent". */
+  isComparative: boolean;
 }
 
 export function isNegationWord(word: string): boolean {
@@ -49,15 +54,19 @@ function markClause(keys: string[]): QueryPhrase[] {
   const phrases: QueryPhrase[] = [];
   let isNegated = false;
   for (const [index, key] of keys.entries()) {
+    const previousKey = keys[index - 1] ?? '';
     if (NEGATION_STEMS.includes(key)) {
-      isNegated ||= !CHARACTER_STEMS.includes(keys[index - 1] ?? '');
+      isNegated ||= !CHARACTER_STEMS.includes(previousKey);
     } else if (
       CONTRAST_STEMS.includes(key) ||
       (TOPIC_STEMS.includes(key) && phrases.at(-1)?.isNegated)
     ) {
       isNegated = false;
     } else if (!isStopWord(key)) {
-      phrases.push({ key, isNegated });
+      const isComparative = isNegated
+        ? previousKey === 'less'
+        : previousKey === 'more' || COMPARATIVE_STEMS.includes(key);
+      phrases.push({ key, isNegated, isComparative });
     }
   }
   return phrases;

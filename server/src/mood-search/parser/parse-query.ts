@@ -1,9 +1,10 @@
-import { difference, map, partition, uniq } from 'lodash-es';
+import { difference, intersection, map, partition, uniq } from 'lodash-es';
 
 import type { FilmFilter } from '../film-filter.js';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
-import { findOppositeConcept, getDefiningGenres } from '../lexicon/lookup.js';
+import type { Concept } from '../lexicon/concept.js';
+import { findOppositeConcept, getDefiningGenres, getNamedConcepts } from '../lexicon/lookup.js';
 import { normalizeText } from '../text/words.js';
 import { isNegationWord, parseClauses } from './clauses.js';
 import { extractLimits } from './limits.js';
@@ -16,6 +17,10 @@ export interface ParsedQuery {
   negated: Topics;
   /** The films named in "like <title>". */
   referenceFilms: IndexedFilm[];
+  /** The concepts that a result must have more of than `referenceFilms`: "darker". */
+  increasedConcepts: Concept[];
+  /** Those that it must have less of: "less violent". */
+  decreasedConcepts: Concept[];
   /** A result must match every one of these. */
   limits: FilmFilter[];
 }
@@ -31,6 +36,7 @@ function correctTypos(text: string, { textIndex }: MoodIndex): string {
 export function parseQuery(query: string, index: MoodIndex, currentYear: number): ParsedQuery {
   // Titles come first, because they can look like limits or moods: "like 127 Hours".
   const titleResult = extractReferenceFilms(normalizeText(query), index.titleIndex);
+  const hasReferenceFilm = titleResult.referenceFilms.length > 0;
   const limitResult = extractLimits(titleResult.remainingText, currentYear);
   const phrases = parseClauses(correctTypos(limitResult.remainingText, index));
   const [negatedPhrases, includedPhrases] = partition(phrases, phrase => phrase.isNegated);
@@ -40,7 +46,7 @@ export function parseQuery(query: string, index: MoodIndex, currentYear: number)
   const negated = resolveTopics(difference(map(negatedPhrases, 'key'), includedKeys));
 
   // "Nothing sad" by itself asks for the opposite.
-  if (includedPhrases.length === 0 && titleResult.referenceFilms.length === 0) {
+  if (includedPhrases.length === 0 && !hasReferenceFilm) {
     included.concepts = uniq(
       negated.concepts.flatMap(concept => findOppositeConcept(concept) ?? []),
     );
@@ -53,10 +59,16 @@ export function parseQuery(query: string, index: MoodIndex, currentYear: number)
     .flatMap(getDefiningGenres)
     .filter(genre => !includedGenres.includes(genre));
 
+  const comparedConcepts = phrases
+    .filter(phrase => phrase.isComparative && hasReferenceFilm)
+    .flatMap(phrase => getNamedConcepts(phrase.key));
+
   return {
     included,
     negated,
     referenceFilms: titleResult.referenceFilms,
+    increasedConcepts: intersection(included.concepts, comparedConcepts),
+    decreasedConcepts: intersection(negated.concepts, comparedConcepts),
     limits: [
       ...limitResult.limits,
       ...included.concepts.flatMap(concept => concept.limits ?? []),

@@ -20,6 +20,9 @@ const POSSIBLE_INTRODUCTION_PATTERN = /(^|\b(like|love))$/;
 /** "Nothing like Saw" names no film to resemble. */
 const NEGATED_INTRODUCTION_PATTERN = /\b(not|nothing|never|dont|didnt) (\w+ ){0,2}(liked?|of|to)$/;
 
+/** "More horror like Alien" asks for more films, and not for more horror than Alien has. */
+const MORE_FILMS_PATTERN = /^((give me|show me|i want) )?more\b/;
+
 /** What can follow a title. Otherwise "like a warm hug" would end at a film named "A Warm". */
 const TITLE_END_WORDS = list`but, and, or, with, without, only, except, though, yet, just, meets,
   from, in, on, set, for, that, under, less, more, not, please, tonight, vibe, vibes, style`;
@@ -98,7 +101,10 @@ export function extractReferenceFilms(
       findTitle(words, index, isAnnounced, titleIndex);
     if (match) {
       referenceFilms.push(match.film);
-      const precedingText = remainingText.replace(TITLE_INTRODUCTION_PATTERN, '').trim();
+      const precedingText = remainingText
+        .replace(TITLE_INTRODUCTION_PATTERN, '')
+        .replace(MORE_FILMS_PATTERN, '')
+        .trim();
       remainingText = `${precedingText} ${CLAUSE_SEPARATOR}`;
       index = match.endIndex;
     } else {

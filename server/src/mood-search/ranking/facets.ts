@@ -9,6 +9,8 @@ import { scoreSimilarity } from './similarity.js';
 
 /** Facet weights, relative to 1 for a concept that the query names once. */
 const REFERENCE_FILM_WEIGHT = 5;
+/** Added to the concept's own weight, so that resemblance does not outweigh "darker". */
+const COMPARATIVE_WEIGHT = 2;
 const TERM_WEIGHT = { min: 0.1, max: 0.9 };
 
 /** The worth of a film's own mention of a term, relative to the concepts that the term suggests. */
@@ -66,6 +68,10 @@ export function createIncludedFacets(query: ParsedQuery, index: MoodIndex): Face
     ...query.referenceFilms.map(film => ({
       scores: scoreSimilarity(film, index),
       weight: REFERENCE_FILM_WEIGHT,
+    })),
+    ...query.increasedConcepts.map(concept => ({
+      scores: getConceptScores(index, concept),
+      weight: COMPARATIVE_WEIGHT,
     })),
   ];
 }

@@ -7,6 +7,7 @@ import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
 import type { Concept } from '../lexicon/concept.js';
 import { getDefiningGenres } from '../lexicon/lookup.js';
 import type { ParsedQuery } from '../parser/parse-query.js';
+import { createOppositeFacets, matchesComparisons } from './comparisons.js';
 import { createIncludedFacets, createTopicFacets, type Facet } from './facets.js';
 
 /** Keeps a missing facet from zeroing the score, since TMDB's keywords are incomplete. */
@@ -82,7 +83,7 @@ function hasConcept(film: IndexedFilm, concept: Concept, index: MoodIndex): bool
   return getScore(getConceptScores(index, concept), film) >= minScore;
 }
 
-/** In "like Amélie but darker", resemblance alone is not enough. */
+/** In "like Jaws but in space", resemblance alone is not enough. */
 function matchesModifier(film: IndexedFilm, query: ParsedQuery, index: MoodIndex): boolean {
   const { concepts } = query.included;
   return (
@@ -102,7 +103,10 @@ export function rankFilms(query: ParsedQuery, index: MoodIndex, maxCount: number
   // "From the 80s" and "no musicals" have no topic, so the prior alone ranks their films.
   const facets = hasTopic ? includedFacets : [];
   const mainFacets = getMainFacets(facets);
-  const negatedFacets = createTopicFacets(query.negated, index);
+  const negatedFacets = [
+    ...createTopicFacets(query.negated, index),
+    ...createOppositeFacets(query, index),
+  ];
 
   const results = index.films
     .filter(
@@ -111,6 +115,7 @@ export function rankFilms(query: ParsedQuery, index: MoodIndex, maxCount: number
         !isUnrequestedShortFilm(film, query) &&
         query.limits.every(limit => matchesFilter(film, limit)) &&
         matchesModifier(film, query, index) &&
+        matchesComparisons(film, query, index) &&
         !query.referenceFilms.includes(film),
     )
     .map(film => ({

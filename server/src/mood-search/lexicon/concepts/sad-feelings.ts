@@ -122,7 +122,7 @@ export const SAD_FEELINGS: Concept[] = [
       unrelenting, feel empty, draining, downbeat, no way back, no redemption, no light at the end,
       lose faith in humanity, everything is awful, only gets worse, bad to worse, nobody wins,
       ruin my day, ruin my evening, stare at the wall, no mercy, no comfort, never gets better,
-      nothing gets better, no one is saved, nobody is saved`,
+      nothing gets better, no one is saved, nobody is saved, bleaker`,
     hints: list`void, doom, merciless, futile, wretched, numb, abyss, grinding, unremitting,
       godforsaken, despondent, pitiless, unforgiving`,
     weakHints: list`hollow, empty, gutted, suffering, worse, awful, gray, cruel, drained, nobody,

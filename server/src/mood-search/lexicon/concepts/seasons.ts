@@ -19,7 +19,7 @@ export const SEASONS: Concept[] = [
   {
     id: 'halloween',
     phrases: list`halloween, spooky, spooky season, trick or treat, october, jack o lantern,
-      ghoulish`,
+      ghoulish, spookier`,
     hints: list`cobwebs, cauldron, broomstick, pumpkins`,
     weakHints: list`costumes, bats, candy`,
     keywords: list`halloween, spooky, trick or treat, horror for children`,

@@ -167,7 +167,7 @@ export const TONE: Concept[] = [
     id: 'gory',
     phrases: list`gory, gorier, gore, bloody, blood, blood and guts, guts, splatter, gruesome,
       grisly, blood soaked, buckets of blood, gorefest, squeamish, entrails, ripped apart,
-      torn to pieces, heads roll, heads explode, chopped up`,
+      torn to pieces, heads roll, heads explode, chopped up, bloodier`,
     hints: list`intestines, viscera, splat, gush, arterial, decapitation, disembowel, mutilation,
       dismembered, severed, gorey, innards, limbs`,
     weakHints: list`butcher, organs, graphic, flesh, spray, spilling, red, walls, spurting, hacked`,
