@@ -114,4 +114,19 @@ describe('startup', () => {
       ),
     });
   });
+
+  it('fails with one line that names the role of a refused login', async () => {
+    const databaseUrl = new URL(server.databaseUrl);
+    databaseUrl.username = 'duskpick_missing_role';
+    databaseUrl.password = 'password';
+
+    const { exit } = spawnProductionProcess(server, { DATABASE_URL: databaseUrl.href });
+
+    expect(await exit).toEqual({
+      exitCode: 1,
+      stderr: expect.stringMatching(
+        /^Cannot connect to PostgreSQL at \S+ \(.*duskpick_missing_role.*\)\. .*DATABASE_URL.*\n$/,
+      ),
+    });
+  });
 });
