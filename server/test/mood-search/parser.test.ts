@@ -147,6 +147,10 @@ describe('limits', () => {
     });
   });
 
+  it('keeps an earlier word that contains the text of a limit', () => {
+    expect(summarizeQuery('longing, a long film').conceptIds).toEqual(['longing']);
+  });
+
   it.each([
     'set in the 1920s',
     'a woman in her 30s',

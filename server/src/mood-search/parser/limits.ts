@@ -16,11 +16,14 @@ export function extractLimits(
   const limits: FilmFilter[] = [];
   let remainingText = expandDecades(text);
   for (const { expression, getFilter } of RULES) {
-    for (const match of remainingText.matchAll(expression)) {
+    // Last match first, so that a removal does not shift the index of the others.
+    for (const match of [...remainingText.matchAll(expression)].reverse()) {
       const filter = getFilter(match.groups ?? {}, currentYear);
       if (filter) {
         limits.push(filter);
-        remainingText = remainingText.replace(match[0], CLAUSE_SEPARATOR);
+        const precedingText = remainingText.slice(0, match.index);
+        const followingText = remainingText.slice(match.index + match[0].length);
+        remainingText = precedingText + CLAUSE_SEPARATOR + followingText;
       }
     }
   }
