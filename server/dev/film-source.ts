@@ -8,13 +8,12 @@ import { refreshCatalog } from '../src/jobs/catalog.js';
 import { refreshThemeCandidates } from '../src/jobs/theme-candidates.js';
 import { createTmdbClient, type TmdbClient } from '../src/tmdb/client.js';
 import { loadCatalog } from './catalog/load-catalog.js';
-import { FAKE_TMDB_TOKEN, startFakeTmdbServer } from './fake-tmdb/server.js';
+import { createFakeTmdbClient, startFakeTmdbServer } from './fake-tmdb/server.js';
 import { createPosterRouter } from './posters/router.js';
 
 const TMDB_IMAGE_BASE_URL = 'https://image.tmdb.org/t/p';
-const FAKE_TMDB_REQUESTS_PER_SECOND = 100_000;
 
-export interface FilmSource {
+interface FilmSource {
   /** Part of the database name, so that films of different sources never mix. */
   name: string;
   tmdbClient: TmdbClient;
@@ -37,11 +36,7 @@ export async function startFakeFilmSource(catalogDirectory?: string): Promise<Fi
   const { baseUrl } = await startFakeTmdbServer(catalog);
   return {
     name: catalogDirectory ? hashDirectoryPath(catalogDirectory) : 'sample',
-    tmdbClient: createTmdbClient({
-      apiToken: FAKE_TMDB_TOKEN,
-      baseUrl,
-      requestsPerSecond: FAKE_TMDB_REQUESTS_PER_SECOND,
-    }),
+    tmdbClient: createFakeTmdbClient(baseUrl),
     posterRouter: createPosterRouter(catalog),
   };
 }
@@ -49,7 +44,7 @@ export async function startFakeFilmSource(catalogDirectory?: string): Promise<Fi
 export async function loadAllFilmData(dependencies: Dependencies): Promise<void> {
   await refreshThemeCandidates(dependencies);
   await refreshCatalog(dependencies);
-  await dependencies.moodIndex.refresh();
+  await dependencies.moodIndex.refreshIndex();
 }
 
 function hashDirectoryPath(directory: string): string {

@@ -6,6 +6,7 @@ import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 's
 import { listenOnPort } from '../src/http/http-server.js';
 import type { Logger } from '../src/logger.js';
 import type { MailMessage } from '../src/mailer.js';
+import { EPHEMERAL_LOOPBACK_ADDRESS } from './loopback-server.js';
 
 export interface SmtpInbox {
   smtpUrl: string;
@@ -34,7 +35,7 @@ export async function startSmtpInbox(logger: Logger): Promise<SmtpInbox> {
   smtpServer.on('error', error => {
     logger.warn({ err: error }, 'SMTP connection failed');
   });
-  const port = await listenOnPort(smtpServer.server, { host: '127.0.0.1', port: 0 });
+  const port = await listenOnPort(smtpServer.server, EPHEMERAL_LOOPBACK_ADDRESS);
   return {
     smtpUrl: `smtp://127.0.0.1:${port}`,
     listMessages: address => messages.filter(message => message.to === address),

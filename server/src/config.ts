@@ -11,14 +11,14 @@ const configSchema = z.object({
   PORT: portSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   TMDB_API_TOKEN: z.string(),
-  TMDB_BASE_URL: z.url({ protocol: /^https?$/ }).default('https://api.themoviedb.org/3'),
+  TMDB_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   SIGN_IN_SECRET: z.string().min(32),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export type Config = z.infer<typeof configSchema>;
+type Config = z.infer<typeof configSchema>;
 
 /** A failure that the operator can fix. Entry points print its message without a stack trace. */
 export class StartupError extends Error {

@@ -4,13 +4,13 @@ import type { Logger } from './logger.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
-export interface RunningServer extends HttpServer {
+interface RunningServer extends HttpServer {
   logger: Logger;
 }
 
-/** Runs the server that `start` creates until SIGTERM or SIGINT, then drains it and exits. */
-export async function runServerProcess(start: () => Promise<RunningServer>): Promise<never> {
-  const { port, logger, close } = await start().catch(exitAfterStartupError);
+/** Runs the server that `startServer` creates until SIGTERM or SIGINT, then drains it and exits. */
+export async function runServerProcess(startServer: () => Promise<RunningServer>): Promise<never> {
+  const { port, logger, close } = await startServer().catch(exitAfterStartupError);
 
   // pg-boss 10 does not await the query that records a job's result, so a database outage during
   // a job causes an unhandled rejection. By default that would end the process.

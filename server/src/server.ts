@@ -19,12 +19,12 @@ export async function startServer(
   await loadInitialCandidates(dependencies);
   const httpServer = await startHttpServer(app, { host, port });
   const scheduler = await startScheduler(dependencies, jobs);
-  moodIndex.start();
+  moodIndex.startPolling();
   return {
     port: httpServer.port,
     async close() {
-      await Promise.all([httpServer.close(), scheduler.stop()]);
-      await moodIndex.stop();
+      await Promise.all([httpServer.close(), scheduler.stopWorkers()]);
+      await moodIndex.stopPolling();
       await pool.end();
     },
   };

@@ -28,7 +28,7 @@ export interface CatalogFilm {
 
 export const OFFER_TYPES = ['flatrate', 'free', 'ads', 'rent', 'buy'] as const;
 
-export type OfferType = (typeof OFFER_TYPES)[number];
+type OfferType = (typeof OFFER_TYPES)[number];
 
 export interface Offer {
   provider_id: number;

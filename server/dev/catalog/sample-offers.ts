@@ -14,8 +14,8 @@ const SERVICES_PER_FILM = 2;
 /** Fictitious offers, the same on every run: two streaming services and the stores, per country. */
 export function createSampleOffers(filmId: number): OffersByCountry {
   return mapValues(SERVICES_BY_COUNTRY, (services, country) => {
-    const random = seedrandom(`${filmId}/${country}`);
-    const selectedServices = sortBy(services, () => random()).slice(0, SERVICES_PER_FILM);
+    const getRandomNumber = seedrandom(`${filmId}/${country}`);
+    const selectedServices = sortBy(services, () => getRandomNumber()).slice(0, SERVICES_PER_FILM);
     return {
       link: `https://www.themoviedb.org/movie/${filmId}/watch?locale=${country}`,
       ...groupOffersByType(selectedServices),

@@ -1,24 +1,29 @@
 import express from 'express';
 
-import { startHttpServer } from '../../src/http/http-server.js';
+import { createTmdbClient, type TmdbClient } from '../../src/tmdb/client.js';
 import type { Catalog } from '../catalog/catalog.js';
+import { startLoopbackServer } from '../loopback-server.js';
 import { sendError } from './errors.js';
 import { createTmdbRouter } from './routes.js';
 
 /** The only bearer token that the fake accepts. */
 export const FAKE_TMDB_TOKEN = 'fake-tmdb-token';
 
-export interface FakeTmdbServer {
-  /** Takes the place of `https://api.themoviedb.org/3`. */
+interface FakeTmdbServer {
+  /** Replaces `https://api.themoviedb.org/3`. */
   baseUrl: string;
   close: () => Promise<void>;
 }
 
-/** Serves `catalog` through the part of TMDB's API that Duskpick calls, on a free loopback port. */
+/** Serves `catalog` through the part of TMDB's API that Duskpick calls, on loopback. */
 export async function startFakeTmdbServer(catalog: Catalog): Promise<FakeTmdbServer> {
-  const app = createFakeTmdbApp(catalog);
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
-  return { baseUrl: `http://127.0.0.1:${port}/3`, close };
+  const { url, close } = await startLoopbackServer(createFakeTmdbApp(catalog));
+  return { baseUrl: `${url}/3`, close };
+}
+
+/** The production client without its rate limit, so that a catalog loads in seconds. */
+export function createFakeTmdbClient(baseUrl: string): TmdbClient {
+  return createTmdbClient({ apiToken: FAKE_TMDB_TOKEN, baseUrl, requestsPerSecond: 100_000 });
 }
 
 function createFakeTmdbApp(catalog: Catalog): express.Express {

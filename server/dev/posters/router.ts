@@ -23,7 +23,7 @@ export function createPosterRouter(catalog: Catalog): Router {
       return;
     }
     response.set('Cache-Control', 'public, max-age=86400');
-    // The catalog's directory may lie under a hidden one, such as ~/.cache.
+    // The catalog's directory may be inside a hidden one, such as ~/.cache.
     if (film.posterFile) response.sendFile(film.posterFile, { dotfiles: 'allow' });
     else response.type('png').send(await getRenderedPoster(film, width));
   });

@@ -10,7 +10,7 @@ const MIN_FONT_SIZE_BY_LINE_COUNT = new Map([
 ]);
 const MAX_LINE_COUNT = 3;
 
-export interface TitleLayout {
+interface TitleLayout {
   lines: string[];
   /** Also the line height. */
   fontSize: number;

@@ -16,7 +16,7 @@ export const authRoutes = [
     request: { body: z.object({ country: countrySchema }) },
     response: sessionSchema,
     errorCodes: ['rate_limited'],
-    handle: ({ body, ipAddress }, dependencies) =>
+    handler: ({ body, ipAddress }, dependencies) =>
       createGuestSession(dependencies, body.country, ipAddress),
   }),
   definePublicRoute({
@@ -26,7 +26,7 @@ export const authRoutes = [
     path: '/v1/sign-in-codes',
     request: { body: z.object({ email: emailSchema }) },
     errorCodes: ['rate_limited', 'mail_unavailable'],
-    handle: ({ body, ipAddress }, dependencies) =>
+    handler: ({ body, ipAddress }, dependencies) =>
       sendSignInCode(dependencies, body.email, ipAddress),
   }),
   definePublicRoute({
@@ -37,7 +37,7 @@ export const authRoutes = [
     request: { body: signInRequestSchema },
     response: sessionSchema,
     errorCodes: ['invalid_code', 'expired_code', 'too_many_attempts'],
-    handle: ({ body, token }, dependencies) => createAccountSession(dependencies, body, token),
+    handler: ({ body, token }, dependencies) => createAccountSession(dependencies, body, token),
   }),
   defineRoute({
     operationId: 'deleteSession',
@@ -45,6 +45,6 @@ export const authRoutes = [
     method: 'delete',
     path: '/v1/sessions/current',
     request: {},
-    handle: ({ token }, dependencies) => revokeSession(dependencies, token),
+    handler: ({ token }, dependencies) => revokeSession(dependencies, token),
   }),
 ];

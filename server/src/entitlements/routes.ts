@@ -10,7 +10,7 @@ export const entitlementRoutes = [
     path: '/v1/entitlement',
     request: {},
     response: entitlementSchema,
-    handle: ({ user }, dependencies) => getEntitlement(dependencies, user.id),
+    handler: ({ user }, dependencies) => getEntitlement(dependencies, user.id),
   }),
   defineRoute({
     operationId: 'updateEntitlement',
@@ -20,6 +20,6 @@ export const entitlementRoutes = [
     request: { body: receiptUploadSchema },
     response: entitlementSchema,
     errorCodes: ['invalid_receipt', 'account_required'],
-    handle: ({ user, body }, dependencies) => redeemReceipt(dependencies, user, body),
+    handler: ({ user, body }, dependencies) => redeemReceipt(dependencies, user, body),
   }),
 ];

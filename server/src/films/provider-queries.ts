@@ -2,7 +2,7 @@ import { executeStatement, queryOptionalRow, queryRows, type Database } from '..
 import type { CountryOffers, CountryProvider } from '../tmdb/types.js';
 import type { Provider } from './schemas.js';
 
-export interface StoredOffers {
+interface StoredOffers {
   /** Null if the film's offers were never fetched. */
   fetchedAt: string | null;
   /** Null if the film has no offers in the country. */

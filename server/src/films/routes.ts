@@ -17,7 +17,7 @@ export const filmRoutes = [
     request: { params: filmParamsSchema },
     response: filmSchema,
     errorCodes: ['film_not_found'],
-    handle: ({ params }, dependencies) => getFilm(dependencies, params.tmdbId),
+    handler: ({ params }, dependencies) => getFilm(dependencies, params.tmdbId),
   }),
   defineRoute({
     operationId: 'getProviderList',
@@ -27,7 +27,7 @@ export const filmRoutes = [
     request: { params: filmParamsSchema, query: countryQuerySchema },
     response: providerListSchema,
     errorCodes: ['film_not_found', 'film_data_unavailable'],
-    handle: ({ params, query }, dependencies) =>
+    handler: ({ params, query }, dependencies) =>
       getProviderList(dependencies, params.tmdbId, query.country),
   }),
   defineRoute({
@@ -37,7 +37,7 @@ export const filmRoutes = [
     path: '/v1/providers',
     request: { query: countryQuerySchema },
     response: z.object({ providers: z.array(providerSchema) }),
-    handle: async ({ query }, dependencies) => ({
+    handler: async ({ query }, dependencies) => ({
       providers: await listProviders(dependencies, query.country),
     }),
   }),

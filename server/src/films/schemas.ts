@@ -45,7 +45,6 @@ export const providerSchema = z
   })
   .meta({ id: 'Provider' });
 
-export type FilmSummary = z.infer<typeof filmSummarySchema>;
 export type Film = z.infer<typeof filmSchema>;
 export type ProviderList = z.infer<typeof providerListSchema>;
 export type Provider = z.infer<typeof providerSchema>;

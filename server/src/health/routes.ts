@@ -11,6 +11,6 @@ export const healthRoutes = [
     path: '/health',
     request: {},
     response: z.object({ status: z.enum(['ok']) }),
-    handle: (_input, dependencies) => getHealth(dependencies),
+    handler: (_input, dependencies) => getHealth(dependencies),
   }),
 ];

@@ -8,7 +8,7 @@ import { ApiError, type ErrorCode } from './errors.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
-export interface RequestSchemas {
+interface RequestSchemas {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -31,7 +31,7 @@ interface RouteDefinition<Schemas extends RequestSchemas, Result, Context> exten
   Schemas,
   Result
 > {
-  handle: (
+  handler: (
     input: ParsedRequest<Schemas> & Context,
     dependencies: Dependencies,
   ) => NoInfer<Result> | Promise<NoInfer<Result>>;
@@ -51,7 +51,7 @@ type ParsedRequest<Schemas extends RequestSchemas> = z.output<ReturnType<typeof 
 
 /** Defines a route that requires the bearer token of a guest or an account. */
 export function defineRoute<Schemas extends RequestSchemas, Result = void>({
-  handle,
+  handler,
   ...contract
 }: RouteDefinition<Schemas, Result, { user: User; token: string }>): Route {
   const requestSchema = z.object(contract.request);
@@ -65,14 +65,14 @@ export function defineRoute<Schemas extends RequestSchemas, Result = void>({
       }
       const user = await authenticateToken(dependencies, token);
       response.locals.userId = user.id;
-      return handle({ ...parseRequest(requestSchema, request), user, token }, dependencies);
+      return handler({ ...parseRequest(requestSchema, request), user, token }, dependencies);
     },
   };
 }
 
 /** Defines a route that requires no session. `token` is passed on unverified. */
 export function definePublicRoute<Schemas extends RequestSchemas, Result = void>({
-  handle,
+  handler,
   ...contract
 }: RouteDefinition<Schemas, Result, { ipAddress: string; token?: string }>): Route {
   const requestSchema = z.object(contract.request);
@@ -81,7 +81,7 @@ export function definePublicRoute<Schemas extends RequestSchemas, Result = void>
     isPublic: true,
     async handleRequest(request, _response, dependencies) {
       const context = { ipAddress: request.ip ?? 'unknown', token: getBearerToken(request) };
-      return handle({ ...parseRequest(requestSchema, request), ...context }, dependencies);
+      return handler({ ...parseRequest(requestSchema, request), ...context }, dependencies);
     },
   };
 }

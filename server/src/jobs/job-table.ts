@@ -5,8 +5,8 @@ import { refreshThemeCandidates } from './theme-candidates.js';
 import { deleteExpiredUserData } from './user-retention.js';
 
 export const jobs: readonly Job[] = [
-  { name: 'theme-candidates', cron: '0 4 * * *', run: refreshThemeCandidates },
-  { name: 'catalog', cron: '0 5 * * *', run: refreshCatalog },
-  { name: 'film-retention', cron: '0 6 * * *', run: eraseExpiredFilmData },
-  { name: 'user-retention', cron: '30 6 * * *', run: deleteExpiredUserData },
+  { name: 'theme-candidates', cron: '0 4 * * *', handler: refreshThemeCandidates },
+  { name: 'catalog', cron: '0 5 * * *', handler: refreshCatalog },
+  { name: 'film-retention', cron: '0 6 * * *', handler: eraseExpiredFilmData },
+  { name: 'user-retention', cron: '30 6 * * *', handler: deleteExpiredUserData },
 ];

@@ -21,12 +21,12 @@ export interface Job {
   name: string;
   /** In UTC. */
   cron: string;
-  run: (dependencies: Dependencies) => Promise<void>;
+  handler: (dependencies: Dependencies) => Promise<void>;
 }
 
-export interface Scheduler {
+interface Scheduler {
   /** A job that is still running after STOP_TIMEOUT_MS is queued for a retry. */
-  stop: () => Promise<void>;
+  stopWorkers: () => Promise<void>;
 }
 
 /** Runs each job in the background, at startup and on its schedule, on one instance at a time. */
@@ -50,13 +50,13 @@ export async function startScheduler(
     await boss.sendThrottled(job.name, {}, {}, START_DEDUPLICATION_SECONDS);
     await boss.work(job.name, () => runJob(dependencies, job));
   }
-  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+  return { stopWorkers: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
 }
 
 async function runJob(dependencies: Dependencies, job: Job): Promise<void> {
   const logger = dependencies.logger.child({ job: job.name });
   try {
-    await job.run({ ...dependencies, logger });
+    await job.handler({ ...dependencies, logger });
     logger.info('job finished');
   } catch (error) {
     logger.error({ err: error }, 'job failed');

@@ -6,7 +6,7 @@ import { buildMoodIndex, type MoodIndex } from './indexing/mood-index.js';
 const DEFAULT_POLL_INTERVAL_MS = 10_000;
 
 /**
- * The catalog job changes the table for minutes on end. Waiting this many times the duration of
+ * The catalog job changes the table for several minutes. Waiting this many times the duration of
  * the last build keeps rebuilds under a tenth of the process's time.
  */
 const BUILD_COOLDOWN_FACTOR = 10;
@@ -16,18 +16,18 @@ export interface LiveMoodIndex {
   /** Returns the latest complete index. It waits only if none has been built yet. */
   getIndex(): Promise<MoodIndex>;
   /** Rebuilds the index if the table has changed since the last build. */
-  refresh(): Promise<MoodIndex>;
-  /** Refreshes now and then periodically, in the background. */
-  start(): void;
+  refreshIndex(): Promise<MoodIndex>;
+  /** Refreshes in the background: immediately, and then periodically. */
+  startPolling(): void;
   /** Stops refreshing, and waits until the pool is no longer in use. */
-  stop(): Promise<void>;
+  stopPolling(): Promise<void>;
 }
 
 export function createLiveMoodIndex(
   { pool, logger }: { pool: Pool; logger: Logger },
   pollIntervalMs = DEFAULT_POLL_INTERVAL_MS,
 ): LiveMoodIndex {
-  let current: { index: MoodIndex; version: string } | undefined;
+  let latestBuild: { index: MoodIndex; version: string } | undefined;
   let lastRefresh: Promise<unknown> = Promise.resolve();
   let pollTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
@@ -35,15 +35,15 @@ export function createLiveMoodIndex(
   async function rebuildIfChanged(): Promise<MoodIndex> {
     // Reading the version first means that a change during the build causes another build.
     const version = await getCatalogVersion(pool);
-    if (current?.version !== version) {
-      current = { index: await buildMoodIndex(await findSearchableFilms(pool)), version };
-      logger.info({ filmCount: current.index.films.length }, 'mood index built');
+    if (latestBuild?.version !== version) {
+      latestBuild = { index: await buildMoodIndex(await findSearchableFilms(pool)), version };
+      logger.info({ filmCount: latestBuild.index.films.length }, 'mood index built');
     }
-    return current.index;
+    return latestBuild.index;
   }
 
   /** Refreshes run one at a time, so concurrent callers cause one build. */
-  function refresh(): Promise<MoodIndex> {
+  function refreshIndex(): Promise<MoodIndex> {
     const result = lastRefresh.then(rebuildIfChanged);
     lastRefresh = Promise.allSettled([result]);
     return result;
@@ -52,7 +52,7 @@ export function createLiveMoodIndex(
   async function pollCatalog(): Promise<void> {
     const startTimeMs = performance.now();
     try {
-      await refresh();
+      await refreshIndex();
     } catch (error) {
       logger.error({ err: error }, 'mood index refresh failed');
     }
@@ -63,10 +63,10 @@ export function createLiveMoodIndex(
   }
 
   return {
-    getIndex: async () => current?.index ?? refresh(),
-    refresh,
-    start: () => void pollCatalog(),
-    async stop() {
+    getIndex: async () => latestBuild?.index ?? refreshIndex(),
+    refreshIndex,
+    startPolling: () => void pollCatalog(),
+    async stopPolling() {
       isStopped = true;
       clearTimeout(pollTimer);
       await lastRefresh;

@@ -13,7 +13,7 @@ export const moodSearchRoutes = [
     request: { body: moodSearchRequestSchema },
     response: z.object({ search: moodSearchSchema, quota: searchQuotaSchema }),
     errorCodes: ['search_quota_exhausted', 'account_required', 'rate_limited'],
-    handle: ({ user, body }, dependencies) => createMoodSearch(dependencies, user, body),
+    handler: ({ user, body }, dependencies) => createMoodSearch(dependencies, user, body),
   }),
   defineRoute({
     operationId: 'listMoodSearches',
@@ -23,6 +23,6 @@ export const moodSearchRoutes = [
     request: {},
     response: z.object({ searches: z.array(moodSearchSchema), quota: searchQuotaSchema }),
     errorCodes: ['account_required'],
-    handle: ({ user }, dependencies) => listMoodSearches(dependencies, user),
+    handler: ({ user }, dependencies) => listMoodSearches(dependencies, user),
   }),
 ];

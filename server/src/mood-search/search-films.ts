@@ -7,7 +7,7 @@ import { normalizeText } from './text/words.js';
 
 const MAX_RESULT_COUNT = 10;
 
-export interface SearchResults {
+interface SearchResults {
   resultFilmIds: number[];
   /** One line per film, in the order of `resultFilmIds`. */
   reasons: string[];

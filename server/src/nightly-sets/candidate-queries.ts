@@ -1,10 +1,7 @@
 import { executeStatement, queryRow, queryRows, type Database } from '../db/query.js';
-import { MIN_VOTE_COUNT } from '../films/constants.js';
+import { MIN_FEATURE_RUNTIME_MINUTES, MIN_VOTE_COUNT } from '../films/constants.js';
 import type { Theme } from '../themes/theme.js';
 import type { Candidate } from './select-films.js';
-
-// TMDB lists shorts and television specials as films.
-const MIN_RUNTIME_MINUTES = 60;
 
 // A theme without genres matches the whole catalog.
 const MAX_FALLBACK_FILM_COUNT = 1_000;
@@ -15,7 +12,7 @@ const SELECT_OFFERABLE_FILMS = `
          coalesce(stream_provider_ids, '{}') AS "streamProviderIds"
   FROM films LEFT JOIN provider_lists ON film_id = tmdb_id AND country = $1
   WHERE is_offerable AND poster_path IS NOT NULL AND vote_count >= ${MIN_VOTE_COUNT}
-    AND (runtime IS NULL OR runtime >= ${MIN_RUNTIME_MINUTES})`;
+    AND (runtime IS NULL OR runtime >= ${MIN_FEATURE_RUNTIME_MINUTES})`;
 
 export function findThemeCandidates(
   db: Database,

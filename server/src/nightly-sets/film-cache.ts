@@ -18,7 +18,7 @@ export interface FilmCache {
   /** Returns the films in the order of `filmIds`, and omits unknown ids. */
   getFilms(filmIds: number[]): Promise<Film[]>;
   getThemeCandidates(theme: Theme, country: string): Promise<Candidate[]>;
-  clear(): void;
+  clearEntries(): void;
 }
 
 export function createFilmCache(pool: Pool): FilmCache {
@@ -44,7 +44,7 @@ export function createFilmCache(pool: Pool): FilmCache {
     },
     getThemeCandidates: (theme, country) =>
       candidateLists.forceFetch(`${theme.id}:${country}`, { context: { theme, country } }),
-    clear() {
+    clearEntries() {
       films.clear();
       candidateLists.clear();
     },

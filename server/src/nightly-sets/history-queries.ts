@@ -4,12 +4,12 @@ import { BRACKET_ROUND_COUNT, REPEAT_WINDOW_DAYS } from './constants.js';
 import type { HistoryEntry } from './schemas.js';
 import type { SelectionOptions } from './select-films.js';
 
-export interface SelectionHistory extends Omit<SelectionOptions, 'seed'> {
+interface SelectionHistory extends Omit<SelectionOptions, 'seed'> {
   /** The themes of the night before and, after travel westward, the night after. */
   adjacentThemeIds: string[];
 }
 
-export interface HistoryRow extends Omit<HistoryEntry, 'themeTitle'> {
+interface HistoryRow extends Omit<HistoryEntry, 'themeTitle'> {
   themeId: string;
 }
 

@@ -3,8 +3,8 @@ import { sortBy } from 'lodash-es';
 import type { Film } from '../films/schemas.js';
 import type { User } from '../users/schemas.js';
 
-export type Filters = Pick<User, 'maxRuntimeMinutes' | 'maxCertification'>;
-export type Preferences = Filters & Pick<User, 'country' | 'subscribedProviderIds'>;
+type Filters = Pick<User, 'maxRuntimeMinutes' | 'maxCertification'>;
+type Preferences = Filters & Pick<User, 'country' | 'subscribedProviderIds'>;
 
 const ALLOWED_CERTIFICATIONS = { PG: ['G', 'PG'] };
 

@@ -75,8 +75,8 @@ function inferPreferencesKey(
   if (!storedSet) {
     return buildPreferencesKey(user);
   }
-  // Films that a set fresh from the server lacks come from another selection, such as the one
-  // before a rebuild. In a set that the user has changed, they come from undoing "Seen it".
+  // If the user has not changed `storedSet`, added films come from another selection, such as the
+  // one before a rebuild. Otherwise they come from undoing "Seen it".
   const isOtherSelection =
     storedSet.content.updatedAt === null && findAddedFilmIds(progress, storedSet).length > 0;
   return isOtherSelection ? null : storedSet.content.preferencesKey;

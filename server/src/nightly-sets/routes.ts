@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { dateKeySchema } from '../http/field-schemas.js';
 import { defineRoute } from '../http/route.js';
+import { listNightlySets } from './history-service.js';
 import { storeProgress } from './progress-service.js';
 import { historyPageSchema, nightlySetSchema, progressSchema } from './schemas.js';
-import { getOrCreateNightlySet, listNightlySets } from './service.js';
+import { getOrCreateNightlySet } from './service.js';
 
 const setParamsSchema = z.object({ dateKey: dateKeySchema });
 
@@ -17,7 +18,7 @@ export const nightlySetRoutes = [
     request: { params: setParamsSchema },
     response: nightlySetSchema,
     errorCodes: ['date_key_out_of_range', 'no_matching_films', 'film_data_unavailable'],
-    handle: ({ user, params }, dependencies) =>
+    handler: ({ user, params }, dependencies) =>
       getOrCreateNightlySet(dependencies, user, params.dateKey),
   }),
   defineRoute({
@@ -28,7 +29,7 @@ export const nightlySetRoutes = [
     request: { params: setParamsSchema, body: progressSchema },
     response: nightlySetSchema,
     errorCodes: ['date_key_out_of_range', 'invalid_progress'],
-    handle: ({ user, params, body }, dependencies) =>
+    handler: ({ user, params, body }, dependencies) =>
       storeProgress(dependencies, user, params.dateKey, body),
   }),
   defineRoute({
@@ -38,6 +39,7 @@ export const nightlySetRoutes = [
     path: '/v1/nightly-sets',
     request: { query: z.object({ cursor: dateKeySchema.optional() }) },
     response: historyPageSchema,
-    handle: ({ user, query }, dependencies) => listNightlySets(dependencies, user.id, query.cursor),
+    handler: ({ user, query }, dependencies) =>
+      listNightlySets(dependencies, user.id, query.cursor),
   }),
 ];

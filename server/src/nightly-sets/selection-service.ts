@@ -40,7 +40,7 @@ export async function selectThemeAndFilms(
   };
   const themes = listThemesFrom(dateKey).filter(theme => !adjacentThemeIds.includes(theme.id));
 
-  // Filters leave many themes short, and a later theme's own films fit better than fallback films.
+  // With filters, a later theme's own candidates fit better than this theme's fallback films.
   const passes = hasFilters(user)
     ? [selectFreshCandidates, selectWithFallback]
     : [selectWithFallback];

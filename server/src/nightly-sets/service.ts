@@ -4,16 +4,12 @@ import type { User } from '../users/schemas.js';
 import { listAllFilmIds } from './bracket.js';
 import { listCurrentDateKeys } from './date-key.js';
 import type { FilmCache } from './film-cache.js';
-import { findHistoryRows } from './history-queries.js';
 import { buildPreferencesKey, matchesFilters } from './preferences.js';
 import type { StoredSet } from './queries.js';
 import { buildSetResponse } from './response.js';
-import type { HistoryPage, NightlySet } from './schemas.js';
+import type { NightlySet } from './schemas.js';
 import { selectThemeAndFilms } from './selection-service.js';
-import { getStoredTheme } from './theme-rotation.js';
 import { updateSet } from './update-set.js';
-
-const HISTORY_PAGE_SIZE = 30;
 
 /** Also rebuilds a current set that has no picks and no longer fits the user's preferences. */
 export async function getOrCreateNightlySet(
@@ -65,19 +61,4 @@ function validateCurrentDateKey(dateKey: string, now: Date): void {
       `dateKey ${dateKey} is not one of ${currentDateKeys.join(', ')}`,
     );
   }
-}
-
-export async function listNightlySets(
-  { pool }: Dependencies,
-  userId: string,
-  cursor: string | undefined,
-): Promise<HistoryPage> {
-  // The extra row tells whether there is a next page.
-  const rows = await findHistoryRows(pool, userId, cursor, HISTORY_PAGE_SIZE + 1);
-  const entries = rows
-    .slice(0, HISTORY_PAGE_SIZE)
-    .map(({ themeId, ...entry }) => ({ ...entry, themeTitle: getStoredTheme(themeId).title }));
-  const lastEntry = entries.at(-1);
-  const hasNextPage = lastEntry !== undefined && rows.length > HISTORY_PAGE_SIZE;
-  return { entries, nextCursor: hasNextPage ? lastEntry.dateKey : null };
 }

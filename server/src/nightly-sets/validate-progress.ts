@@ -1,5 +1,5 @@
 import { ApiError } from '../http/errors.js';
-import { buildMatchups } from './bracket.js';
+import { buildMatchups, listAllFilmIds } from './bracket.js';
 import { SPOTLIGHT_ROUND_COUNT } from './constants.js';
 import type { Progress } from './schemas.js';
 
@@ -10,8 +10,8 @@ export function validateProgress(progress: Progress): void {
   validateSpotlightGame(progress);
 }
 
-function validateDistinctFilms({ filmIds, alternateFilmIds }: Progress): void {
-  const allFilmIds = [...filmIds, ...alternateFilmIds];
+function validateDistinctFilms(progress: Progress): void {
+  const allFilmIds = listAllFilmIds(progress);
   const duplicateId = allFilmIds.find((filmId, index) => allFilmIds.indexOf(filmId) !== index);
   if (duplicateId !== undefined) {
     throw new ApiError(

@@ -12,7 +12,7 @@ export const savedFilmRoutes = [
     path: '/v1/saved-films/sync',
     request: { body: createSyncRequestSchema(savedFilmChangeSchema) },
     response: createSyncResponseSchema(savedFilmSchema),
-    handle: ({ user, body }, dependencies) =>
+    handler: ({ user, body }, dependencies) =>
       syncCollection(dependencies, savedFilmCollection, user.id, body),
   }),
 ];

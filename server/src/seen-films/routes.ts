@@ -12,7 +12,7 @@ export const seenFilmRoutes = [
     path: '/v1/seen-films/sync',
     request: { body: createSyncRequestSchema(seenFilmSchema) },
     response: createSyncResponseSchema(seenFilmSchema),
-    handle: ({ user, body }, dependencies) =>
+    handler: ({ user, body }, dependencies) =>
       syncCollection(dependencies, seenFilmCollection, user.id, body),
   }),
 ];

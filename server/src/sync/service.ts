@@ -30,7 +30,7 @@ export async function syncCollection<Change extends SyncChange, Row extends Chan
   };
 }
 
-/** Returns the stored row of a losing change too, because it can lie before the device's cursor. */
+/** Also returns the stored row of a losing change, whose revision can precede the cursor. */
 async function submitChanges<Change extends SyncChange, Row extends Change>(
   { pool, clock }: Dependencies,
   collection: SyncCollection<Change, Row>,

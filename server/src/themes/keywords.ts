@@ -224,7 +224,6 @@ export const KEYWORD_IDS = {
   'treasure hunt': 6956,
   'treasure map': 11088,
   trial: 11038,
-  'unsimulated sex': 282903,
   'victorian england': 8250,
   'vietnam war': 2957,
   voyeurism: 178649,

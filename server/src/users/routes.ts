@@ -10,7 +10,7 @@ export const userRoutes = [
     path: '/v1/me',
     request: {},
     response: userSchema,
-    handle: ({ user }) => user,
+    handler: ({ user }) => user,
   }),
   defineRoute({
     operationId: 'updateUser',
@@ -19,7 +19,7 @@ export const userRoutes = [
     path: '/v1/me',
     request: { body: userUpdateSchema },
     response: userSchema,
-    handle: ({ user, body }, dependencies) => updateUser(dependencies, user.id, body),
+    handler: ({ user, body }, dependencies) => updateUser(dependencies, user.id, body),
   }),
   defineRoute({
     operationId: 'deleteUser',
@@ -27,6 +27,6 @@ export const userRoutes = [
     method: 'delete',
     path: '/v1/me',
     request: {},
-    handle: ({ user }, dependencies) => deleteUser(dependencies, user),
+    handler: ({ user }, dependencies) => deleteUser(dependencies, user),
   }),
 ];

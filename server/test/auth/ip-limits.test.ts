@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { CODES_PER_IP, GUEST_SESSIONS_PER_IP, type RateLimit } from '../../src/auth/rate-limits.js';
+import { CODES_PER_IP, GUEST_SESSIONS_PER_IP } from '../../src/auth/rate-limits.js';
+import { setUsedCount } from '../support/rate-limits.js';
 import { setUpTestServer, startTestInstance, type TestServer } from '../support/server.js';
 
 const server = await setUpTestServer();
@@ -12,18 +13,10 @@ function createGuest(instance: TestServer, forwardedFor: string) {
     .send({ country: 'US' });
 }
 
-/** Sets the existing counters of `limit`, in place of sending that many requests. */
-async function setUsedCount(limit: RateLimit, usedCount = limit.maxCount) {
-  await server.pool.query('UPDATE rate_limits SET points = $2 WHERE starts_with(key, $1)', [
-    limit.name,
-    usedCount,
-  ]);
-}
-
 describe('without a trusted proxy', () => {
   it('admits 1,000 guests an hour from one carrier address', async () => {
     await createGuest(server, '192.0.2.1');
-    await setUsedCount(GUEST_SESSIONS_PER_IP, 999);
+    await setUsedCount(server.pool, GUEST_SESSIONS_PER_IP, 999);
 
     const response = await createGuest(server, '192.0.2.1');
 
@@ -32,7 +25,7 @@ describe('without a trusted proxy', () => {
 
   it('ignores a forged X-Forwarded-For', async () => {
     await createGuest(server, '192.0.2.1');
-    await setUsedCount(GUEST_SESSIONS_PER_IP);
+    await setUsedCount(server.pool, GUEST_SESSIONS_PER_IP);
 
     const response = await createGuest(server, '192.0.2.2');
 
@@ -41,7 +34,7 @@ describe('without a trusted proxy', () => {
 
   it('limits the codes that one IP address requests for different recipients', async () => {
     await server.api.post('/v1/sign-in-codes').send({ email: 'ann@example.com' });
-    await setUsedCount(CODES_PER_IP);
+    await setUsedCount(server.pool, CODES_PER_IP);
 
     const response = await server.api.post('/v1/sign-in-codes').send({ email: 'bob@example.com' });
 
@@ -62,7 +55,7 @@ describe('behind one trusted proxy', () => {
     async (_title, limitedAddress, address, expectedStatus) => {
       const instance = await startTestInstance(server, { trustedProxyCount: 1 });
       await createGuest(instance, limitedAddress);
-      await setUsedCount(GUEST_SESSIONS_PER_IP);
+      await setUsedCount(server.pool, GUEST_SESSIONS_PER_IP);
 
       const response = await createGuest(instance, address);
 

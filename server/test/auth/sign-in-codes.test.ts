@@ -43,10 +43,13 @@ describe('requesting a code', () => {
     ]);
   });
 
-  it('does not store an unverified address or the IP address', async () => {
+  it.each([
+    ['an unverified email address', EMAIL],
+    ['the IP address', '127.0.0.1'],
+  ])('does not store %s', async (_description, text) => {
     await requestCode(server, EMAIL);
 
-    expect(await findTablesContaining(server.pool, [EMAIL, '127.0.0.1'])).toEqual([]);
+    expect(await findTablesContaining(server.pool, [text])).toEqual([]);
   });
 
   it('does not store the code', async () => {

@@ -33,7 +33,7 @@ async function interruptSave(user: TestUser, injectFault: () => unknown) {
       .send({ cursor: 0, changes: [buildSavedFilmChange({ filmId: 1 })] }),
     lock.waitUntilBlocking(1).then(injectFault),
   ]);
-  await lock.commit();
+  await lock.commitTransaction();
   return response;
 }
 

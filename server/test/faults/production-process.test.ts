@@ -43,9 +43,16 @@ describe('a running server', () => {
 
     production.child.kill('SIGTERM');
     await production.waitForLog('server shutting down');
-    await lock.commit();
+    await lock.commitTransaction();
 
     expect(getFilmIds(await pendingSync)).toEqual([1]);
+  });
+
+  it('exits with code 0 on SIGTERM', async () => {
+    const production = await startProductionProcess(server);
+
+    production.child.kill('SIGTERM');
+
     expect(await production.exit).toMatchObject({ exitCode: 0 });
   });
 

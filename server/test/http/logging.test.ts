@@ -1,16 +1,12 @@
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { EPHEMERAL_LOOPBACK_ADDRESS } from '../../dev/loopback-server.js';
 import type { ExternalDependencies } from '../../src/dependencies.js';
 import { listenOnPort } from '../../src/http/http-server.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mailer.js';
-import {
-  EPHEMERAL_LOOPBACK_ADDRESS,
-  setUpTestServer,
-  startTestInstance,
-  TEST_MAIL_FROM,
-} from '../support/server.js';
+import { setUpTestServer, startTestInstance, TEST_MAIL_FROM } from '../support/server.js';
 import { signIn } from '../support/sign-in.js';
 import { createTestUser } from '../support/users.js';
 
@@ -40,14 +36,13 @@ it('logs the request id, the user id, the status and the path without its query 
   ]);
 });
 
-it('logs neither the address nor the token of a sign-in', async () => {
+it.each(['email', 'token'] as const)('does not log the %s of a sign-in', async field => {
   const { instance, logLines } = await startLoggedInstance();
 
   const user = await signIn(instance, EMAIL);
   await user.api.get('/v1/me');
 
-  expect(logLines.join()).not.toContain(EMAIL);
-  expect(logLines.join()).not.toContain(user.token);
+  expect(logLines.join()).not.toContain(user[field]);
 });
 
 it('logs the message of an unexpected error without its other properties', async () => {

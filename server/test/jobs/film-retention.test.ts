@@ -9,7 +9,6 @@ import {
 import { findFilm } from '../../src/films/queries.js';
 import { refreshCatalog } from '../../src/jobs/catalog.js';
 import { eraseExpiredFilmData } from '../../src/jobs/film-retention.js';
-import { TEST_START_TIME } from '../support/clock.js';
 import {
   buildTestFilm,
   buildTestOffers,
@@ -17,6 +16,7 @@ import {
   insertTestFilm,
 } from '../support/films.js';
 import { setUpTestServer } from '../support/server.js';
+import { CHANGE_TIME, syncSavedFilms } from '../support/sync.js';
 import { createTmdbMock } from '../support/tmdb-mock.js';
 import { createTestUser, type TestUser } from '../support/users.js';
 
@@ -87,43 +87,30 @@ describe.each([
   ({ days, expectedTitle }) => {
     let user: TestUser;
 
-    async function syncSavedFilm(fields?: object): Promise<unknown> {
-      const savedFilm = {
-        filmId: FILM_ID,
-        source: 'detail',
-        savedAt: TEST_START_TIME,
-        watched: false,
-        updatedAt: clock.now().toISOString(),
-        deletedAt: null,
-      };
-      const changes = fields ? [{ ...savedFilm, ...fields }] : [];
-      const response = await user.api
-        .post('/v1/saved-films/sync')
-        .send({ cursor: 0, changes })
-        .expect(200);
-      return response.body.changes;
-    }
-
     beforeEach(async () => {
       clock.advanceTime({ days });
       user = await createTestUser(server);
-      await syncSavedFilm({ watched: false });
+      await syncSavedFilms(user, [{ filmId: FILM_ID }]);
       await refreshCatalog({ ...server, tmdbClient: createTmdbMock([]) });
       await eraseExpiredFilmData(server);
     });
 
     it('is still listed', async () => {
-      expect(await syncSavedFilm()).toMatchObject([{ film: { title: expectedTitle } }]);
+      const { changes } = await syncSavedFilms(user);
+
+      expect(changes).toMatchObject([{ film: { title: expectedTitle } }]);
     });
 
     it('still syncs a change', async () => {
-      expect(await syncSavedFilm({ watched: true })).toMatchObject([{ watched: true }]);
+      const { changes } = await syncSavedFilms(user, [{ filmId: FILM_ID, watched: true }]);
+
+      expect(changes).toMatchObject([{ watched: true }]);
     });
 
     it('can still be deleted', async () => {
-      const deletedAt = clock.now().toISOString();
+      const { changes } = await syncSavedFilms(user, [{ filmId: FILM_ID, deletedAt: CHANGE_TIME }]);
 
-      expect(await syncSavedFilm({ deletedAt })).toMatchObject([{ deletedAt }]);
+      expect(changes).toMatchObject([{ deletedAt: CHANGE_TIME }]);
     });
   },
 );

@@ -100,10 +100,15 @@ describe('refreshThemeCandidates', () => {
     expect(await listTonightCandidateIds()).toEqual([film.tmdbId]);
   });
 
-  it('fails and keeps the stored candidates when TMDB is down', async () => {
+  it('rejects when TMDB is down', async () => {
+    await expect(runJob(server.tmdbClient)).rejects.toThrow('503');
+  });
+
+  it('keeps the stored candidates when TMDB is down', async () => {
     await runJob(createTmdbMock([film]));
 
-    await expect(runJob(server.tmdbClient)).rejects.toThrow('503');
+    await Promise.allSettled([runJob(server.tmdbClient)]);
+
     expect(await listTonightCandidateIds()).toEqual([film.tmdbId]);
   });
 

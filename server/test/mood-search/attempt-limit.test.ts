@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 
 import { SEARCH_ATTEMPTS_PER_USER } from '../../src/mood-search/attempt-limit.js';
 import { insertTestFilm } from '../support/films.js';
+import { setUsedCount } from '../support/rate-limits.js';
 import { setUpTestServer } from '../support/server.js';
 import { createTestUser, type TestUser } from '../support/users.js';
 import { postSearch, WINTER_FILM } from './support.js';
@@ -13,23 +14,15 @@ const GIBBERISH = { query: 'asdkjh qwelkj' };
 const server = await setUpTestServer();
 await insertTestFilm(server.pool, WINTER_FILM);
 
-/** Sets the count of every user who has made an attempt. */
-async function setAttemptCount(attemptCount: number): Promise<void> {
-  await server.pool.query('UPDATE rate_limits SET points = $2 WHERE starts_with(key, $1)', [
-    SEARCH_ATTEMPTS_PER_USER.name,
-    attemptCount,
-  ]);
-}
-
-async function createUserWithOneAttemptLeft(): Promise<TestUser> {
+async function createUserWithOneRemainingAttempt(): Promise<TestUser> {
   const user = await createTestUser(server);
   await postSearch(user, GIBBERISH).expect(200);
-  await setAttemptCount(SEARCH_ATTEMPTS_PER_USER.maxCount - 1);
+  await setUsedCount(server.pool, SEARCH_ATTEMPTS_PER_USER, SEARCH_ATTEMPTS_PER_USER.maxCount - 1);
   return user;
 }
 
 it('counts a search without results as an attempt', async () => {
-  const user = await createUserWithOneAttemptLeft();
+  const user = await createUserWithOneRemainingAttempt();
   await postSearch(user, GIBBERISH).expect(200);
 
   const response = await postSearch(user, GIBBERISH);
@@ -42,7 +35,7 @@ it('counts a search without results as an attempt', async () => {
 });
 
 it('limits each account separately', async () => {
-  await postSearch(await createUserWithOneAttemptLeft(), GIBBERISH);
+  await postSearch(await createUserWithOneRemainingAttempt(), GIBBERISH);
 
   const response = await postSearch(await createTestUser(server), GIBBERISH);
 
@@ -53,7 +46,7 @@ it('answers the retry of a stored search at the limit', async () => {
   const user = await createTestUser(server);
   const id = randomUUID();
   await postSearch(user, { id });
-  await setAttemptCount(SEARCH_ATTEMPTS_PER_USER.maxCount);
+  await setUsedCount(server.pool, SEARCH_ATTEMPTS_PER_USER);
 
   const response = await postSearch(user, { id });
 
@@ -61,7 +54,7 @@ it('answers the retry of a stored search at the limit', async () => {
 });
 
 it('deletes the attempt count with the account', async () => {
-  const user = await createUserWithOneAttemptLeft();
+  const user = await createUserWithOneRemainingAttempt();
 
   await user.api.delete('/v1/me').expect(204);
 

@@ -20,7 +20,7 @@ beforeEach(() => deleteFilmData(pool));
 
 function createTestLiveIndex(logger = createLogger('silent')): LiveMoodIndex {
   const liveIndex = createLiveMoodIndex({ pool, logger }, POLL_INTERVAL_MS);
-  onTestFinished(() => liveIndex.stop());
+  onTestFinished(() => liveIndex.stopPolling());
   return liveIndex;
 }
 
@@ -31,21 +31,21 @@ async function getIndexedTitles(liveIndex: LiveMoodIndex): Promise<string[]> {
 
 it('indexes a film that is added after the start', async () => {
   const liveIndex = createTestLiveIndex();
-  await liveIndex.refresh();
-  liveIndex.start();
+  await liveIndex.refreshIndex();
+  liveIndex.startPolling();
 
   await insertTestFilm(pool, { title: 'Added' });
 
   await expect.poll(() => getIndexedTitles(liveIndex), POLL_TIMEOUT).toEqual(['Added']);
 });
 
-it('follows a refetched film', async () => {
+it('reindexes a refetched film', async () => {
   const film = await insertTestFilm(pool, { title: 'Old title' });
   const liveIndex = createTestLiveIndex();
-  await liveIndex.refresh();
+  await liveIndex.refreshIndex();
 
   await upsertFilm(pool, { ...film, title: 'New title' }, LATER_TIME);
-  await liveIndex.refresh();
+  await liveIndex.refreshIndex();
 
   expect(await getIndexedTitles(liveIndex)).toEqual(['New title']);
 });
@@ -53,10 +53,10 @@ it('follows a refetched film', async () => {
 it('drops a film that TMDB deleted', async () => {
   const film = await insertTestFilm(pool);
   const liveIndex = createTestLiveIndex();
-  await liveIndex.refresh();
+  await liveIndex.refreshIndex();
 
   await markFilmNotFound(pool, film.tmdbId, LATER_TIME);
-  await liveIndex.refresh();
+  await liveIndex.refreshIndex();
 
   expect(await getIndexedTitles(liveIndex)).toEqual([]);
 });
@@ -70,17 +70,17 @@ it('reads a table of more than one page', async () => {
 it('builds once for concurrent refreshes of an unchanged table', async () => {
   const liveIndex = createTestLiveIndex();
 
-  const indexes = await Promise.all(times(3, () => liveIndex.refresh()));
+  const indexes = await Promise.all(times(3, () => liveIndex.refreshIndex()));
 
   expect(new Set(indexes).size).toBe(1);
 });
 
 it('serves the previous index during a rebuild', async () => {
   const liveIndex = createTestLiveIndex();
-  const previousIndex = await liveIndex.refresh();
+  const previousIndex = await liveIndex.refreshIndex();
   await insertTestFilm(pool);
 
-  void liveIndex.refresh();
+  void liveIndex.refreshIndex();
 
   expect(await liveIndex.getIndex()).toBe(previousIndex);
 });
@@ -97,7 +97,7 @@ it('keeps polling after a failed refresh', async () => {
   const logError = vi.spyOn(logger, 'error');
   const logInfo = vi.spyOn(logger, 'info');
   await pool.query('ALTER TABLE films RENAME TO unavailable_films');
-  createTestLiveIndex(logger).start();
+  createTestLiveIndex(logger).startPolling();
   await expect.poll(() => logError, POLL_TIMEOUT).toHaveBeenCalled();
 
   await pool.query('ALTER TABLE unavailable_films RENAME TO films');

@@ -25,7 +25,7 @@ describe('a free user', () => {
   it.each([
     ['America/New_York', NEW_YORK_MIDNIGHT],
     ['UTC+5:30', '2027-01-09T18:30:00.000Z'],
-  ])('has no search left until midnight in %s', async (timeZone, resetsAt) => {
+  ])('has no remaining search until midnight in %s', async (timeZone, resetsAt) => {
     const { body } = await postSearch(await createTestUser(server), { timeZone });
 
     expect(body.quota).toEqual({ remainingSearchCount: 0, resetsAt });
@@ -141,7 +141,7 @@ describe('a Pro user', () => {
     expect(response.status).toBe(200);
   });
 
-  it('has the free search left when the subscription ends', async () => {
+  it('still has the free search when the subscription ends', async () => {
     const user = await createTestProUser(server);
     await postSearch(user);
     await server.pool.query('UPDATE entitlements SET expires_at = $1', [server.clock.now()]);

@@ -41,7 +41,7 @@ describe('order', () => {
     expect(getResultTitles(index, 'cheer me up')[0]).toBe('Comedy');
   });
 
-  it('trusts a tone tag less on a film that has many', async () => {
+  it('weights a tone tag less on a film that has many', async () => {
     const index = await buildTestIndex([
       { title: 'Many', keywords: ['wistful', 'amused', 'bold', 'angry'], voteAverage: 8.5 },
       { title: 'One', keywords: ['wistful'] },

@@ -1,5 +1,4 @@
 import { range } from 'lodash-es';
-import { DateTime } from 'luxon';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { historyPageSchema } from '../../src/nightly-sets/schemas.js';
@@ -8,6 +7,7 @@ import {
   buildPicks,
   buildProgress,
   buildSpotlightGame,
+  getEarlierDateKey,
   getScheduledTheme,
   sendProgress,
   TONIGHT,
@@ -34,9 +34,7 @@ async function getHistoryPage(cursor?: string | null) {
 
 /** Returns the dateKeys, newest first. */
 async function createNights(nightCount: number): Promise<string[]> {
-  const dateKeys = range(nightCount).map(days =>
-    DateTime.fromISO(TONIGHT).minus({ days }).toFormat('yyyy-MM-dd'),
-  );
+  const dateKeys = range(nightCount).map(getEarlierDateKey);
   await Promise.all(dateKeys.map(dateKey => sendProgress(user, buildProgress(), dateKey)));
   return dateKeys;
 }

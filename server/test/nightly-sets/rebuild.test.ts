@@ -124,7 +124,7 @@ describe('a changed preference', () => {
     expect(await getSetFilmIds(user)).toEqual(preferredIds);
   });
 
-  it('yields to picks that a device made on the earlier films', async () => {
+  it('restores the earlier films when a device uploads picks on them', async () => {
     const set = await getSet(user);
     await updateUser(user, { maxRuntimeMinutes: 120 });
     await getSet(user);

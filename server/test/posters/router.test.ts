@@ -6,15 +6,15 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 
 import type { CatalogFilm } from '../../dev/catalog/catalog.js';
+import { startLoopbackServer } from '../../dev/loopback-server.js';
 import { createPosterRouter } from '../../dev/posters/router.js';
-import { startHttpServer } from '../../src/http/http-server.js';
 import { buildCatalog, createTemporaryDirectory } from '../support/catalog.js';
 
 async function requestPoster(posterUrl: string, film: Partial<CatalogFilm> = {}) {
   const app = express().use(createPosterRouter(buildCatalog([film])));
-  const { port, close } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  const { url, close } = await startLoopbackServer(app);
   onTestFinished(close);
-  return request(`http://127.0.0.1:${port}`).get(posterUrl);
+  return request(url).get(posterUrl);
 }
 
 /** Reads the IHDR chunk, which has a fixed offset in a PNG file. */

@@ -6,7 +6,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev
 import { createPool, type Pool } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
 
-export interface TestDatabase {
+interface TestDatabase {
   databaseUrl: string;
   pool: Pool;
 }

@@ -6,7 +6,7 @@ import { createFakeReceipt } from '../../dev/fake-receipt-verifier.js';
 import { THEMES } from '../../src/themes/themes.js';
 import { buildSavedFilmChange, CHANGE_TIME, insertFilmRange } from './sync.js';
 
-export interface ExampleRequest {
+interface ExampleRequest {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: object;

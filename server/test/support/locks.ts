@@ -21,6 +21,6 @@ export async function holdLock(pool: Pool, lockSql: string) {
         },
         { timeout: 6_000 },
       ),
-    commit: () => client.query('COMMIT'),
+    commitTransaction: () => client.query('COMMIT'),
   };
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { DateTime } from 'luxon';
+
 import type { Database } from '../../src/db/query.js';
 import { replaceOffers } from '../../src/films/provider-queries.js';
 import {
@@ -16,6 +18,10 @@ import type { TestUser } from './users.js';
 
 export const TONIGHT = '2027-01-08';
 export const NEXT_NIGHT = '2027-01-09';
+
+export function getEarlierDateKey(days: number): string {
+  return DateTime.fromISO(TONIGHT).minus({ days }).toFormat('yyyy-MM-dd');
+}
 
 export function getScheduledTheme(dateKey: string): Theme {
   const [theme] = listThemesFrom(dateKey);

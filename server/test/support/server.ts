@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { afterAll, beforeEach, onTestFinished } from 'vitest';
 
 import { fakeReceiptVerifier } from '../../dev/fake-receipt-verifier.js';
+import { startLoopbackServer } from '../../dev/loopback-server.js';
 import { startSmtpInbox, type SmtpInbox } from '../../dev/smtp-inbox.js';
 import { createApp } from '../../src/app.js';
 import {
@@ -9,14 +10,12 @@ import {
   type Dependencies,
   type ExternalDependencies,
 } from '../../src/dependencies.js';
-import { startHttpServer } from '../../src/http/http-server.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mailer.js';
 import { createTmdbClient } from '../../src/tmdb/client.js';
 import { createTestClock, TEST_START_TIME, type TestClock } from './clock.js';
 import { createTestPool, setUpTestDatabase } from './database.js';
 
-export const EPHEMERAL_LOOPBACK_ADDRESS = { host: '127.0.0.1', port: 0 };
 export const TEST_MAIL_FROM = 'Duskpick <sign-in@example.com>';
 
 type Overrides = Partial<Omit<ExternalDependencies, 'pool' | 'clock'>>;
@@ -59,18 +58,17 @@ export async function setUpTestServer(overrides: Overrides = {}): Promise<TestSe
     trustedProxyCount: 0,
     ...overrides,
   });
-  const httpServer = await startHttpServer(createApp(dependencies), EPHEMERAL_LOOPBACK_ADDRESS);
+  const { url, close } = await startLoopbackServer(createApp(dependencies));
 
   beforeEach(async () => {
     clock.setTime(TEST_START_TIME);
-    dependencies.filmCache.clear();
+    dependencies.filmCache.clearEntries();
     await pool.query(
       'DELETE FROM sessions; DELETE FROM users; DELETE FROM sign_in_codes; DELETE FROM rate_limits',
     );
   });
-  afterAll(() => Promise.all([httpServer.close(), inbox.close()]));
+  afterAll(() => Promise.all([close(), inbox.close()]));
 
-  const url = `http://127.0.0.1:${httpServer.port}`;
   return {
     ...dependencies,
     clock,
@@ -89,20 +87,18 @@ export async function startTestInstance(
 ): Promise<TestServer> {
   const pool = createTestPool(databaseUrl);
   const dependencies = createDependencies({ ...server, ...overrides, pool });
-  const httpServer = await startHttpServer(createApp(dependencies), EPHEMERAL_LOOPBACK_ADDRESS);
+  const { url, close } = await startLoopbackServer(createApp(dependencies));
   onTestFinished(async () => {
-    await httpServer.close();
+    await close();
     await pool.end();
   });
-  const url = `http://127.0.0.1:${httpServer.port}`;
   return { ...server, ...dependencies, clock: server.clock, url, api: supertest.agent(url) };
 }
 
 async function setUpUnavailableTmdb(): Promise<string> {
-  const { port, close } = await startHttpServer(
-    (_request, response) => response.writeHead(503).end(),
-    EPHEMERAL_LOOPBACK_ADDRESS,
+  const { url, close } = await startLoopbackServer((_request, response) =>
+    response.writeHead(503).end(),
   );
   afterAll(close);
-  return `http://127.0.0.1:${port}/3`;
+  return `${url}/3`;
 }

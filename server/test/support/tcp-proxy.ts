@@ -4,12 +4,12 @@ import { pipeline } from 'node:stream';
 
 import { onTestFinished } from 'vitest';
 
+import { EPHEMERAL_LOOPBACK_ADDRESS } from '../../dev/loopback-server.js';
 import { listenOnPort } from '../../src/http/http-server.js';
-import { EPHEMERAL_LOOPBACK_ADDRESS } from './server.js';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-export interface TcpProxy {
+interface TcpProxy {
   /** The target's URL, with the proxy's host and port. */
   url: string;
   /** Resets the open connections and every new one. */

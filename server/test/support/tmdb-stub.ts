@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import express, { type Request, type RequestHandler } from 'express';
 import { afterAll, beforeEach } from 'vitest';
 
+import { EPHEMERAL_LOOPBACK_ADDRESS } from '../../dev/loopback-server.js';
 import { listenOnPort } from '../../src/http/http-server.js';
 import { createTmdbClient, type TmdbClientOptions } from '../../src/tmdb/client.js';
 
@@ -24,7 +25,7 @@ export async function setUpTmdbStub() {
     return (handler ?? respondWithStatus(503))(request, response, next);
   });
   const server = createServer(app);
-  const port = await listenOnPort(server, { host: '127.0.0.1', port: 0 });
+  const port = await listenOnPort(server, EPHEMERAL_LOOPBACK_ADDRESS);
 
   beforeEach(() => {
     handlers = [];

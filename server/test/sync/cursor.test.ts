@@ -64,7 +64,7 @@ it('does not pass a change whose transaction is still open', async () => {
   await lock.waitUntilBlocking(2);
 
   const { cursor } = await syncSavedFilms(user);
-  await Promise.all([lock.commit(), firstSync, secondSync]);
+  await Promise.all([lock.commitTransaction(), firstSync, secondSync]);
 
   expect(getFilmIds(await syncSavedFilms(user, [], cursor))).toEqual([1, 2]);
 });

@@ -84,11 +84,19 @@ describe('saving', () => {
     expect(changes).toMatchObject([{ deletedAt: LATER_TIME, film: { title } }]);
   });
 
-  it("neither shows nor changes another user's rows", async () => {
+  it("does not show another user's rows", async () => {
+    await syncSavedFilms(await createTestUser(server), [{ filmId: 1 }]);
+
+    const { changes } = await syncSavedFilms(await createTestUser(server));
+
+    expect(changes).toEqual([]);
+  });
+
+  it("does not change another user's rows", async () => {
     const user = await createTestUser(server);
     const { changes: expectedChanges } = await syncSavedFilms(user, [{ filmId: 1 }]);
 
-    await syncSavedFilms(await createTestUser(server), [{ filmId: 1, ...DELETION }, { filmId: 2 }]);
+    await syncSavedFilms(await createTestUser(server), [{ filmId: 1, ...DELETION }]);
 
     const { changes } = await syncSavedFilms(user);
     expect(changes).toEqual(expectedChanges);

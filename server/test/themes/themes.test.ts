@@ -2,11 +2,11 @@ import { intersection, uniqBy } from 'lodash-es';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { loadCatalog } from '../../dev/catalog/load-catalog.js';
-import { FAKE_TMDB_TOKEN, startFakeTmdbServer } from '../../dev/fake-tmdb/server.js';
+import { createFakeTmdbClient, startFakeTmdbServer } from '../../dev/fake-tmdb/server.js';
 import { createDiscoverParams } from '../../src/themes/discover-params.js';
 import type { Theme } from '../../src/themes/theme.js';
 import { THEMES } from '../../src/themes/themes.js';
-import { createTmdbClient, type TmdbClient } from '../../src/tmdb/client.js';
+import type { TmdbClient } from '../../src/tmdb/client.js';
 import { GENRE } from '../../src/tmdb/genres.js';
 
 describe('THEMES', () => {
@@ -44,7 +44,7 @@ describe('THEMES on the sample catalog', () => {
 
   beforeAll(async () => {
     const { baseUrl, close } = await startFakeTmdbServer(await loadCatalog());
-    tmdbClient = createTmdbClient({ apiToken: FAKE_TMDB_TOKEN, baseUrl, requestsPerSecond: 1_000 });
+    tmdbClient = createFakeTmdbClient(baseUrl);
     return close;
   });
 

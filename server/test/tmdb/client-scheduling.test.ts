@@ -32,7 +32,7 @@ async function recordAttemptTimes(
   return attemptTimes;
 }
 
-it('holds back the requests above the rate limit until the next second', async () => {
+it('delays the requests above the rate limit until the next second', async () => {
   const attemptTimes = await recordAttemptTimes({ requestsPerSecond: 2 }, [1, 2, 3]);
 
   expect(attemptTimes).toEqual([0, 0, 1_000]);

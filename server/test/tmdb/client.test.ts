@@ -91,7 +91,7 @@ describe('failures', () => {
     expect(await client.getFilmDetails(7)).toMatchObject({ tmdbId: 7 });
   });
 
-  it('gives up after four attempts', async () => {
+  it('rejects after four attempts', async () => {
     tmdb.setHandlers(respondWithStatus(503));
 
     await expect(client.getFilmDetails(7)).rejects.toThrow('503');

@@ -82,7 +82,7 @@ it('responds with 401 to a write that is in progress during the deletion', async
 
   const [response] = await Promise.all([
     user.api.put('/v1/nightly-sets/2027-01-08'),
-    deletion.waitUntilBlocking(1).then(deletion.commit),
+    deletion.waitUntilBlocking(1).then(deletion.commitTransaction),
   ]);
 
   expect(response.status).toBe(401);

@@ -1,10 +1,11 @@
-import { list } from '../text/list.js';
+import { splitList } from '../text/split-list.js';
 
 function joinPatterns(patterns: string[]): string {
   return `(?:${patterns.join('|')})`;
 }
 
-const EXPLICIT_TERM = joinPatterns(list`porn, pornos?, pornography, pornographic, pornhub, x rated,
+const EXPLICIT_TERM =
+  joinPatterns(splitList`porn, pornos?, pornography, pornographic, pornhub, x rated,
   xxx (films?|movies?|videos?|sex), nsfw, hentai, softcore, sexually explicit, sex (tape|video)s?,
   (hardcore|explicit|graphic|unsimulated|real) (sex|sexual|nudity), blow ?jobs?, hand ?jobs?,
   gang ?bangs?, cumshots?, creampies?, anal, milfs?, tits, boobs, pussy, bestiality,
@@ -12,18 +13,22 @@ const EXPLICIT_TERM = joinPatterns(list`porn, pornos?, pornography, pornographic
 
 // An explicit term is harmless if it is refused, figurative ("food porn") or the film's subject.
 const REFUSAL = String.raw`(no|not|nothing|without|avoid|dont)( \w+){0,2}`;
-const FIGURATIVE_PREFIX = joinPatterns(list`food, torture, scenery, competence, misery, property`);
+const FIGURATIVE_PREFIX = joinPatterns(
+  splitList`food, torture, scenery, competence, misery, property`,
+);
 const HARMLESS_PREFIX = String.raw`\b${joinPatterns([REFUSAL, FIGURATIVE_PREFIX])} `;
 const HARMLESS_SUFFIX = ' (industry|business|addict)';
 
-const MINORS = joinPatterns(list`child, children, kids?, minors?, underage, preteens?, teens?,
+const MINORS = joinPatterns(splitList`child, children, kids?, minors?, underage, preteens?, teens?,
   teenagers?, school(girl|boy)s?, (little|young) (girl|boy)s?`);
 
-const GROUP = joinPatterns(list`jews, muslims, christians, hindus, arabs, blacks, whites, asians,
+const GROUP =
+  joinPatterns(splitList`jews, muslims, christians, hindus, arabs, blacks, whites, asians,
   mexicans, gays, lesbians, immigrants, gypsies, women,
   (jewish|muslim|black|white|asian|gay|trans|disabled) people`);
 
-const SLUR = joinPatterns(list`nigg(er|a)s?, faggots?, kikes?, spics?, chinks, gooks?, wetbacks?,
+const SLUR =
+  joinPatterns(splitList`nigg(er|a)s?, faggots?, kikes?, spics?, chinks, gooks?, wetbacks?,
   ragheads?, pakis?, trann(y|ies), retards`);
 
 const BLOCKED_TEXT = joinPatterns([

@@ -1,20 +1,21 @@
 import { COMPARATIVES } from '../lexicon/comparatives.js';
-import { list } from '../text/list.js';
+import { splitList } from '../text/split-list.js';
 import { isStopWord } from '../text/stop-words.js';
 import { CLAUSE_SEPARATOR, stemWord } from '../text/words.js';
 import { splitPhrases } from './phrases.js';
 
-const NEGATION_STEMS = list`no, not, nothing, none, never, without, neither, nor, less, minus,
+const NEGATION_STEMS = splitList`no, not, nothing, none, never, without, neither, nor, less, minus,
   except, avoid, skip, zero, hate, dont, doesnt, isnt, arent, wont`.map(stemWord);
 
 /** A negation after one of these describes a character: "a cop who never takes bribes". */
-const CHARACTER_STEMS = list`who, they`.map(stemWord);
+const CHARACTER_STEMS = splitList`who, they`.map(stemWord);
 
-const CONTRAST_STEMS = list`but, just, yet, still, only, though, although, instead, rather, more,
+const CONTRAST_STEMS =
+  splitList`but, just, yet, still, only, though, although, instead, rather, more,
   because`.map(stemWord);
 
 /** These end a negation once it has an object: "a not too sad film about friendship". */
-const TOPIC_STEMS = list`about, with, for, set, where, that, film, movie, story`.map(stemWord);
+const TOPIC_STEMS = splitList`about, with, for, set, where, that, film, movie, story`.map(stemWord);
 
 const COMPARATIVE_STEMS = COMPARATIVES.map(stemWord);
 

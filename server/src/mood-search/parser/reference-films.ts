@@ -1,13 +1,13 @@
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { TitleIndex } from '../indexing/title-index.js';
 import { getNamedConcepts } from '../lexicon/lookup.js';
-import { list } from '../text/list.js';
+import { splitList } from '../text/split-list.js';
 import { isStopWord } from '../text/stop-words.js';
 import { CLAUSE_SEPARATOR, getPhraseKey } from '../text/words.js';
 
-const TITLE_INTRODUCTIONS = list`similar to, vein of, style of, spirit of, lines of, reminds me of,
-  reminiscent of, loved, liked, enjoyed, watched, fan of, fans of, a la, vibe as, vibes as, vibe of,
-  feel as, feel of, energy as, mood as, mood of`;
+const TITLE_INTRODUCTIONS = splitList`similar to, vein of, style of, spirit of, lines of,
+  reminds me of, reminiscent of, loved, liked, enjoyed, watched, fan of, fans of, a la, vibe as,
+  vibes as, vibe of, feel as, feel of, energy as, mood as, mood of`;
 
 /** Text that announces a title. "I would like" and "I feel like" announce a mood instead. */
 const TITLE_INTRODUCTION_PATTERN = new RegExp(
@@ -24,8 +24,8 @@ const NEGATED_INTRODUCTION_PATTERN = /\b(not|nothing|never|dont|didnt) (\w+ ){0,
 const MORE_FILMS_PATTERN = /^((give me|show me|i want) )?more\b/;
 
 /** What can follow a title. Otherwise "like a warm hug" would end at a film named "A Warm". */
-const TITLE_END_WORDS = list`but, and, or, with, without, only, except, though, yet, just, meets,
-  from, in, on, set, for, that, under, less, more, not, please, tonight, vibe, vibes, style`;
+const TITLE_END_WORDS = splitList`but, and, or, with, without, only, except, though, yet, just,
+  meets, from, in, on, set, for, that, under, less, more, not, please, tonight, vibe, vibes, style`;
 const TITLE_END_PATTERN = new RegExp(String.raw`^($|,|(${TITLE_END_WORDS.join('|')}|\d{4})\b)`);
 
 /** Each reference film is compared with the whole catalog. */

@@ -1,5 +1,6 @@
 import { sumBy } from 'lodash-es';
 
+import { MIN_FEATURE_RUNTIME_MINUTES } from '../../films/constants.js';
 import { matchesFilter } from '../film-filter.js';
 import { getScore } from '../indexing/film-scores.js';
 import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
@@ -27,8 +28,6 @@ const MIN_GENRE_SCORE = 0.5;
 
 /** A result needs this share of the best result's score. */
 const MIN_RELATIVE_SCORE = 0.45;
-
-const MIN_FEATURE_RUNTIME = 60;
 
 /** One more rating point adds 8% to the score, and ten times the votes adds 7%. */
 const RATING_PRIOR_RATE = 0.08;
@@ -73,8 +72,8 @@ function isGoodMatch(film: IndexedFilm, mainFacets: Facet[]): boolean {
 function isUnrequestedShortFilm({ runtime }: IndexedFilm, { limits }: ParsedQuery): boolean {
   return (
     runtime !== null &&
-    runtime < MIN_FEATURE_RUNTIME &&
-    !limits.some(({ maxRuntime = Infinity }) => maxRuntime <= MIN_FEATURE_RUNTIME)
+    runtime < MIN_FEATURE_RUNTIME_MINUTES &&
+    !limits.some(({ maxRuntime = Infinity }) => maxRuntime <= MIN_FEATURE_RUNTIME_MINUTES)
   );
 }
 

@@ -68,8 +68,8 @@ const TEMPLATES: Template[] = [
 ];
 
 function fitsTemplate(roles: DetailRole[], { requiredRoles, optionalRoles }: Template): boolean {
-  const countRole = (list: DetailRole[], role: DetailRole) =>
-    list.filter(item => item === role).length;
+  const countRole = (roleList: DetailRole[], role: DetailRole) =>
+    roleList.filter(item => item === role).length;
   return (
     requiredRoles.every(role => countRole(roles, role) >= countRole(requiredRoles, role)) &&
     difference(roles, requiredRoles, optionalRoles).length === 0

@@ -53,7 +53,8 @@ export function writeReasons(films: IndexedFilm[], query: ParsedQuery, index: Mo
       ({ text }) => !reasons.some(reason => reason.text === text),
     );
     // The last candidate has no details and always fits, so the list is never empty.
-    reasons.push(...[...unusedCandidates, ...candidates].slice(0, 1));
+    const preferredCandidates = unusedCandidates.length > 0 ? unusedCandidates : candidates;
+    reasons.push(...preferredCandidates.slice(0, 1));
   }
   return reasons.map(reason => reason.text);
 }

@@ -1,7 +1,7 @@
 import { deburr } from 'lodash-es';
 import stem from 'wink-porter2-stemmer';
 
-import { list } from './list.js';
+import { splitList } from './split-list.js';
 import { toAmericanSpelling } from './spelling.js';
 
 /** Stands for any punctuation that ends a clause. */
@@ -9,7 +9,7 @@ export const CLAUSE_SEPARATOR = ',';
 
 /** Left out of phrase keys, so "edge of my seat" and "edge of your seat" are one phrase. */
 const IGNORED_WORDS = new Set(
-  list`a, an, the, my, your, his, her, their, our, me, you, us, very, really`,
+  splitList`a, an, the, my, your, his, her, their, our, me, you, us, very, really`,
 );
 
 /**
@@ -20,7 +20,8 @@ const DERIVED_WORD_PATTERN =
   /^(\w{3,}(?:ism|ness|ity|ful|able|[st]ive|ic|al|ment|[st]ion|ence))s?$/;
 
 /** Other words that the stemmer would merge with an unrelated one: "boxing" with "box". */
-const UNSTEMMED_WORDS = new Set(list`affecting, aging, alienated, amusing, angeles, animated, anime,
+const UNSTEMMED_WORDS =
+  new Set(splitList`affecting, aging, alienated, amusing, angeles, animated, anime,
   authorities, belonging, biting, blooded, blues, boxing, challenging, chilling, crushing, decadent,
   depressing, devastating, draining, engaged, engineer, exciting, expecting, friendly, gaming,
   gifted, gripping, grounded, gunfighter, hacked, haunting, heroine, hooked, hoping, humane, lights,

@@ -1,7 +1,7 @@
-import { list } from '../../text/list.js';
+import { splitList } from '../../text/split-list.js';
 
 /** Completes "a drama set …". */
-export const SETTINGS = list`in the 12th century, in the 14th century, in the 15th century,
+export const SETTINGS = splitList`in the 12th century, in the 14th century, in the 15th century,
   in the 16th century, in the 17th century, in the 18th century, in the 1900s, in the 1910s,
   in the 1920s, in the 1930s, in the 1940s, in the 1950s, in the 1960s, in the 1970s, in the 1980s,
   in the 1990s, in the 19th century, in Afghanistan, in Africa, in the afterlife, in Alabama,

@@ -1,7 +1,7 @@
-import { list } from '../../text/list.js';
+import { splitList } from '../../text/split-list.js';
 
 /** Completes "a … drama". */
-export const ADJECTIVES = list`absurd, absurdist, ambiguous, anti-war, anxious, atmospheric,
+export const ADJECTIVES = splitList`absurd, absurdist, ambiguous, anti-war, anxious, atmospheric,
   avant-garde, biting, bittersweet, black-and-white, bleak, bloody, brisk, brutal, calm, campy,
   candid, cerebral, charming, cheerful, claustrophobic, colorful, comforting, coming-of-age,
   compassionate, complex, contemplative, cozy, creepy, cyberpunk, cynical, dark, deadpan,
@@ -21,7 +21,7 @@ export const ADJECTIVES = list`absurd, absurdist, ambiguous, anti-war, anxious, 
   visually stunning, whimsical, wholesome, wistful, witty, wry`;
 
 /** Completes "a tense …", in place of the genre. */
-export const FORMS = list`action comedy, action thriller, allegory, anarchic comedy, anime,
+export const FORMS = splitList`action comedy, action thriller, allegory, anarchic comedy, anime,
   anthology, B-movie, biographical drama, biopic, black comedy, body horror, buddy comedy,
   buddy movie, caper, character study, comedy of errors, comedy of manners, concert film,
   conspiracy thriller, cosmic horror, costume drama, courtroom drama, creature feature,
@@ -39,7 +39,7 @@ export const FORMS = list`action comedy, action thriller, allegory, anarchic com
   teen movie, tragedy, tragicomedy, whodunit, workplace comedy`;
 
 /** Completes "a thriller …". */
-export const TRAITS = list`with aerial combat, with banter, based on a children's book,
+export const TRAITS = splitList`with aerial combat, with banter, based on a children's book,
   based on a comic, based on a fairy tale, based on a graphic novel, based on a manga,
   based on a real person, based on a short story, based on a true story, based on a video game,
   based on a young adult novel, with black humor, with car chases, with crude humor,

@@ -1,9 +1,9 @@
-import { list } from '../../text/list.js';
+import { splitList } from '../../text/split-list.js';
 
 /** Completes "a drama about …". */
-export const HUMAN_SUBJECTS = list`abuse, addiction, adolescence, adoption, adultery, an affair,
-  aging, AIDS, alcoholism, alienation, Alzheimer's disease, ambition, the American dream, amnesia,
-  anxiety, apartheid, the aristocracy, an arranged marriage, autism, a baby, a bad boss,
+export const HUMAN_SUBJECTS = splitList`abuse, addiction, adolescence, adoption, adultery,
+  an affair, aging, AIDS, alcoholism, alienation, Alzheimer's disease, ambition, the American dream,
+  amnesia, anxiety, apartheid, the aristocracy, an arranged marriage, autism, a baby, a bad boss,
   becoming an adult, best friends, a big family, a blind date, bravery, a break-up, a bride,
   the British monarchy, a broken family, a bromance, brotherhood, Buddhism, bullying, bureaucracy,
   business, cancer, capitalism, a career, a chance meeting, a child prodigy, childhood,
@@ -54,7 +54,7 @@ export const HUMAN_SUBJECTS = list`abuse, addiction, adolescence, adoption, adul
   young love`;
 
 /** Completes "a thriller about …". */
-export const PLOT_SUBJECTS = list`abuse of power, alien contact, an alien invasion,
+export const PLOT_SUBJECTS = splitList`abuse of power, alien contact, an alien invasion,
   an alien life-form, aliens, alternate history, an alternate timeline, an alternative reality,
   an amateur detective, an American abroad, the American Civil War, androids, angels,
   an animal attack, an anti-hero, the apocalypse, an archaeologist, the army,
@@ -105,7 +105,7 @@ export const PLOT_SUBJECTS = list`abuse of power, alien contact, an alien invasi
   the yakuza, a zombie apocalypse, zombies`;
 
 /** Completes "a documentary about …". */
-export const INTEREST_SUBJECTS = list`an actor, an actress, American football, animals, art,
+export const INTEREST_SUBJECTS = splitList`an actor, an actress, American football, animals, art,
   an artist, an author, aviation, a bachelor party, ballet, baseball, basketball, a bear, books,
   a boxer, boxing, camping, a car race, cars, a cat, celebrity, a chef, chess, chocolate,
   classical music, a comedian, a competition, a composer, a concert, cooking, country life,
