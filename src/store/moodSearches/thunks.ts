@@ -14,6 +14,8 @@ const requestSearch =
     const { search } = await dispatch(
       api.endpoints.createMoodSearch.initiate({ body }, UNOBSERVED_MUTATION),
     ).unwrap();
+    // A list request that is still in flight can predate `search`, and would overwrite it.
+    dispatch(api.util.getRunningQueryThunk('listMoodSearches', undefined))?.abort();
     return search;
   };
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {
+  advanceFrame,
   advanceTime,
   clearFaults,
   countRequests,
@@ -143,4 +144,17 @@ describe('failures', () => {
 
     expect(getFilmTitles()).toEqual(['Babe']);
   });
+});
+
+it('keeps a search when a list response from before it arrives late', async () => {
+  const releaseResponses = holdResponses('listMoodSearches');
+  await goOffline();
+  await goOnline();
+  await searchMood(oneFilm);
+
+  await releaseResponses();
+  await advanceFrame();
+
+  expect(screen.getByText('0 left today')).toBeOnTheScreen();
+  expect(getButton(oneFilm)).toBeOnTheScreen();
 });
