@@ -40,6 +40,6 @@ test('a gauntlet that is open at 17:00 closes as missed', async ({ page }) => {
 
   await advanceClock(page, NEXT_DATE_KEY, '17:00');
 
-  await expect(getText(page, `You missed “${theme.title}”. It closed at 17:00.`)).toBeVisible();
+  await expect(getText(page, `Missed: “${theme.title}” closed at 17:00.`)).toBeVisible();
   await expect(getButton(page, 'Start')).toBeVisible();
 });

@@ -47,7 +47,7 @@ for (const { viewport, insets } of SCREENS) {
     test('Tonight needs no scrolling after a missed night', async ({ page }) => {
       await advanceClock(page, NEXT_DATE_KEY, '18:00');
 
-      await expect(getText(page, /^You missed /)).toBeVisible();
+      await expect(getText(page, /^Missed: /)).toBeVisible();
       await expect.poll(() => getMaxScrollDistance(page)).toBe(0);
     });
 

@@ -13,7 +13,7 @@ export function MissedNotice({ dateKey }: { dateKey: string }) {
   return (
     <Notice
       icon="clock-alert-outline"
-      message={`You missed “${previousSet.theme.title}”. It closed at 17:00.`}
+      message={`Missed: “${previousSet.theme.title}” closed at 17:00.`}
     />
   );
 }

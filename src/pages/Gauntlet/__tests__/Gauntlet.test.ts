@@ -122,6 +122,6 @@ it('returns to Tonight with the new set and an explanation when 17:00 passes', a
   await pressButton('Heat');
 
   expect(getHeading('Theme 2027-01-09')).toBeOnTheScreen();
-  expect(screen.getByText(/You missed “Theme 2027-01-08”/)).toBeOnTheScreen();
+  expect(screen.getByText(/Missed: “Theme 2027-01-08”/)).toBeOnTheScreen();
   expect(getButton('Start')).toBeOnTheScreen();
 });

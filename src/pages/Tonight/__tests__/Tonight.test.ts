@@ -78,7 +78,7 @@ describe('an undecided set', () => {
 
     await renderApp();
 
-    expect(screen.getByText(/You missed “Theme 2027-01-08”/)).toBeOnTheScreen();
+    expect(screen.getByText(/Missed: “Theme 2027-01-08”/)).toBeOnTheScreen();
   });
 });
 
@@ -113,7 +113,7 @@ describe('a decided set', () => {
     await advanceTime(1_000);
 
     expect(getHeading('Theme 2027-01-09')).toBeOnTheScreen();
-    expect(screen.queryByText(/You missed/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/Missed:/)).not.toBeOnTheScreen();
   });
 
   it("opens Result from the winner's card", async () => {
