@@ -1,0 +1,5 @@
+/* A phone draws no outline around a focused text field. */
+input,
+textarea {
+  outline: none;
+}
