@@ -167,7 +167,7 @@ export const HISTORY: Concept[] = [
     id: 'ancient-world',
     phrases: splitList`ancient, ancient world, antiquity, sword and sandal, romans, togas, chariots,
       legions, biblical`,
-    hints: splitList`pharaoh, pyramids, caesar, colosseum, spartans, centurion, cleopatra`,
+    hints: splitList`pharaoh, pyramids, caesar, colosseum, spartans, centurion, cleopatra, sandals`,
     weakHints: splitList`arena, empire, greeks, emperor, rome, sandals`,
     keywords: splitList`ancient, ancient world, antiquity, romans, ancient rome, roman empire,
       ancient greece, ancient egypt, gladiator, peplum`,
@@ -245,7 +245,8 @@ export const HISTORY: Concept[] = [
   },
   {
     id: 'veterans',
-    phrases: splitList`veteran, back from the war, home from the war, home from war, shell shock`,
+    phrases: splitList`veteran, back from the war, home from the war, home from war, shell shock,
+      soldiers come home, soldiers return`,
     hints: splitList`homecoming`,
     weakHints: splitList`returning, civilian, vet`,
     keywords: splitList`war veteran, vietnam veteran, veteran, returning soldier`,

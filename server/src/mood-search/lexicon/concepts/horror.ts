@@ -124,7 +124,7 @@ export const HORROR: Concept[] = [
   {
     id: 'body-horror',
     phrases: splitList`body horror, grotesque, mutating, cronenberg, cronenbergian,
-      body transformation`,
+      body transformation, bodies twisting`,
     hints: splitList`deformed, oozing`,
     weakHints: splitList`flesh, skin, body, peeling, transform, limbs, melt, organs, rot, fused,
       disgusting`,

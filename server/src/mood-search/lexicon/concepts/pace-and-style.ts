@@ -68,7 +68,7 @@ export const PACE_AND_STYLE: Concept[] = [
       every frame, like a painting, breathtaking, lush, sumptuous, painterly, looks amazing,
       scenery, scenic, landscapes, vistas, dazzling, imagery, aesthetic, big screen, every shot,
       hang on the wall, hang in a gallery, work of art, easy on the eyes, looks incredible,
-      looks gorgeous, treat for the eyes`,
+      looks gorgeous, treat for the eyes, new tv, home theater`,
     hints: splitList`composition, ravishing, exquisite, luminous, pretty, picturesque,
       cinematographer, oled, 4k, imax, screensaver, photographed, artful`,
     weakHints: splitList`images, photography, frame, shot, eyes, camera, colors, light, gallery,

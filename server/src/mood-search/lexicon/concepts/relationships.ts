@@ -17,7 +17,8 @@ export const RELATIONSHIPS: Concept[] = [
   {
     id: 'unlikely-friendship',
     phrases: splitList`unlikely friendship, unlikely friends, unlikely bond, unexpected friendship,
-      unlikely pair, found family, chosen family, nothing in common`,
+      unlikely pair, found family, chosen family, nothing in common, grumpy old man,
+      grumpy old woman, softens up`,
     hints: splitList`befriends`,
     weakHints: splitList`unlikely, grumpy, opposites, bond, unexpected, pair, curmudgeon, stranger`,
     keywords: splitList`unlikely friendship, unlikely bond, found family, adult child friendship,
@@ -139,7 +140,7 @@ export const RELATIONSHIPS: Concept[] = [
   {
     id: 'mentor',
     phrases: splitList`mentor, mentorship, protege, master and apprentice, master and student,
-      under wing`,
+      under wing, pushes too far, pushes too hard`,
     hints: splitList`apprentice, tutor, sensei, mentee`,
     weakHints: splitList`master, pupil, teacher, rookie, guide, wise, lessons, coach`,
     keywords: splitList`mentor, protege, mentor protege relationship, teacher student relationship`,

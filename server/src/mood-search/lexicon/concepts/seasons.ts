@@ -58,7 +58,8 @@ export const SEASONS: Concept[] = [
   {
     id: 'summer',
     phrases: splitList`summer, summery, summertime, sun drenched, sun soaked, sun kissed, sunshine,
-      sunlit, heatwave, heat wave, hot weather, school holidays, long hot days, dog days`,
+      sunlit, heatwave, heat wave, hot weather, school holidays, long hot days, dog days,
+      summer romance`,
     hints: splitList`sunburn, popsicle, lemonade, cicadas, poolside, sweltering`,
     weakHints: splitList`tan, sun, hot, pool, heat, lake, lazy, july, august`,
     keywords: splitList`summer, summer vacation, summer camp, summer romance`,
@@ -93,7 +94,7 @@ export const SEASONS: Concept[] = [
   {
     id: 'night',
     phrases: splitList`nocturnal, late night, after dark, after midnight, city at night, one night,
-      single night, all night, nighttime, small hours, until dawn, cant sleep, dusk till dawn,
+      single night, all night, nighttime, small hours, until dawn, dusk till dawn,
       talking all night, talk all night`,
     hints: splitList`midnight, 3am, 2am, insomniac, moonlit`,
     weakHints: splitList`dusk, dawn, night, sunrise, streets`,

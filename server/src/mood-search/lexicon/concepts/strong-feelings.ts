@@ -128,7 +128,7 @@ export const STRONG_FEELINGS: Concept[] = [
     phrases: splitList`exciting, excitement, thrilling, thrills, adrenaline, adrenaline rush,
       exhilarating, rollercoaster, roller coaster, wild ride, thrill ride, blood pumping,
       pump me up, pumped, high octane, energetic, high energy, hype, heart rate up, get blood going,
-      hold on tight, buckle up`,
+      hold on tight, buckle up, before the gym, before a workout`,
     weakHints: splitList`rush, ride, electric, daring, breakneck, pulse, blood`,
     keywords: splitList`exciting, thrilling, adrenaline, exhilarating, car chase,
       race against time`,
@@ -140,7 +140,8 @@ export const STRONG_FEELINGS: Concept[] = [
   {
     id: 'awe',
     phrases: splitList`awe, awe inspiring, sense of wonder, wondrous, feel small, majestic, sublime,
-      spellbinding, jaw dropping, childlike wonder, transcendent, take breath away, bigger than me`,
+      spellbinding, jaw dropping, childlike wonder, transcendent, take breath away, bigger than me,
+      small in the universe, feel small in the universe`,
     hints: splitList`vastness, infinite, astonishing, magnificent`,
     weakHints: splitList`marvelous`,
     keywords: splitList`awe, wonder, awestruck`,

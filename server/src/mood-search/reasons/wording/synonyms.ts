@@ -39,6 +39,7 @@ export const SYNONYM_GROUPS = [
   splitList`grief, loss, mourning`,
   splitList`heist, robbery`,
   splitList`Holocaust, concentration camp`,
+  splitList`imprisonment, prison`,
   splitList`insanity, madness`,
   splitList`isolated, isolation, loneliness, solitude`,
   splitList`revenge, vengeance`,
