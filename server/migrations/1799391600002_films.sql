@@ -13,6 +13,8 @@ CREATE TABLE films (
   runtime integer,
   genre_ids integer[] NOT NULL,
   keywords text[] NOT NULL,
+  directors text[] NOT NULL,
+  lead_actors text[] NOT NULL,
   vote_average double precision NOT NULL,
   vote_count integer NOT NULL,
   original_language text NOT NULL,

@@ -12,6 +12,9 @@ export interface CatalogFilm {
   runtime: number;
   genreIds: number[];
   keywords: { id: number; name: string }[];
+  directors: string[];
+  /** In billing order. */
+  cast: string[];
   voteAverage: number;
   voteCount: number;
   popularity: number;

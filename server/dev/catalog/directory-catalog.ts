@@ -20,6 +20,9 @@ const filmLineSchema = z.object({
   runtime: z.int().nullish(),
   genre_ids: z.array(z.int()).nullish(),
   keywords: z.array(z.object({ id: z.int().nullable(), name: z.string() })).nullish(),
+  // Several directors are separated by commas.
+  director: z.string().nullish(),
+  cast: z.array(z.string()).nullish(),
   vote_average: z.number(),
   vote_count: z.int(),
   popularity: z.number(),
@@ -98,6 +101,8 @@ function toCatalogFilm(line: z.infer<typeof filmLineSchema>, directory: string):
     runtime: line.runtime ?? 0,
     genreIds,
     keywords: (line.keywords ?? []).map(({ id, name }) => ({ id: id ?? UNKNOWN_KEYWORD_ID, name })),
+    directors: line.director?.split(', ') ?? [],
+    cast: line.cast ?? [],
     voteAverage: line.vote_average,
     voteCount: line.vote_count,
     popularity: line.popularity,

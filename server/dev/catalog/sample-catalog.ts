@@ -16,6 +16,8 @@ const KEYWORD_IDS_BY_NAME = new Map<string, number>(Object.entries(KEYWORD_IDS))
 const SAMPLE_TRAILER_KEY = 'aqz-KE-bpKQ';
 const FIRST_YEAR_WITH_TRAILER = 1950;
 
+const listSchema = z.string().transform(text => text.split(', '));
+
 const sampleFilmSchema = z.strictObject({
   id: z.int(),
   title: z.string(),
@@ -27,15 +29,17 @@ const sampleFilmSchema = z.strictObject({
   language: z.string().length(2),
   certification: z.enum(['G', 'PG', 'PG-13', 'R', 'NR']),
   overview: z.string(),
-  keywords: z.string().transform(text => text.split(', ')),
+  keywords: listSchema,
+  directors: listSchema,
+  cast: listSchema,
   poster: z.strictObject({ palette: z.string(), icon: z.string() }),
 });
 
 type SampleFilm = z.infer<typeof sampleFilmSchema>;
 
 /**
- * Loads the real films in `sample-films/`. Their overviews and keywords are model-written, and
- * their ratings and vote counts are approximate.
+ * Loads the real films in `sample-films/`. Their overviews, keywords and credits are
+ * model-written, and their ratings and vote counts are approximate.
  */
 export async function loadSampleCatalog(): Promise<Catalog> {
   const fileNames = await readdir(FILMS_DIRECTORY);
@@ -68,6 +72,8 @@ function toCatalogFilm(film: SampleFilm): CatalogFilm {
       id: KEYWORD_IDS_BY_NAME.get(name) ?? UNKNOWN_KEYWORD_ID,
       name,
     })),
+    directors: film.directors,
+    cast: film.cast,
     voteAverage: film.voteAverage,
     voteCount: film.voteCount,
     popularity: film.voteCount / 1000,

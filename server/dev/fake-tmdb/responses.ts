@@ -46,6 +46,10 @@ export function toAppendedResources(
 ) {
   const resources = {
     keywords: { keywords: film.keywords },
+    credits: {
+      cast: film.cast.map((name, order) => ({ name, order })),
+      crew: film.directors.map(name => ({ name, department: 'Directing', job: 'Director' })),
+    },
     videos: { results: film.trailerKey ? [toTrailer(film)] : [] },
     release_dates: { results: film.releaseDate ? [toUsRelease(film)] : [] },
     'watch/providers': { results: offers },

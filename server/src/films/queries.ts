@@ -70,14 +70,14 @@ export async function upsertFilm(db: Database, film: FilmDetails, fetchedAt: Dat
     `INSERT INTO films (
        tmdb_id, title, original_title, year, overview, tagline, poster_path, runtime, genre_ids,
        keywords, vote_average, vote_count, original_language, certification, trailer_url,
-       is_offerable, fetched_at
+       is_offerable, directors, lead_actors, fetched_at
      )
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
      ON CONFLICT (tmdb_id) DO UPDATE
      SET title = $2, original_title = $3, year = $4, overview = $5, tagline = $6, poster_path = $7,
          runtime = $8, genre_ids = $9, keywords = $10, vote_average = $11, vote_count = $12,
          original_language = $13, certification = $14, trailer_url = $15, is_offerable = $16,
-         fetched_at = $17, not_found_at = NULL`,
+         directors = $17, lead_actors = $18, fetched_at = $19, not_found_at = NULL`,
     [
       film.tmdbId,
       film.title,
@@ -95,6 +95,8 @@ export async function upsertFilm(db: Database, film: FilmDetails, fetchedAt: Dat
       film.certification,
       film.trailerUrl,
       film.isOfferable,
+      film.directors,
+      film.leadActors,
       fetchedAt,
     ],
   );

@@ -21,8 +21,8 @@ export function eraseExpiredFilms(
     `UPDATE films
      SET title = $3, original_title = '', year = NULL, overview = '',
          tagline = '', poster_path = NULL, runtime = NULL, genre_ids = '{}', keywords = '{}',
-         vote_average = 0, vote_count = 0, original_language = '', certification = NULL,
-         trailer_url = NULL, is_offerable = false
+         directors = '{}', lead_actors = '{}', vote_average = 0, vote_count = 0,
+         original_language = '', certification = NULL, trailer_url = NULL, is_offerable = false
      WHERE tmdb_id IN (
        SELECT tmdb_id FROM films WHERE fetched_at < $1 AND title <> $3 LIMIT $2 FOR NO KEY UPDATE
      )`,

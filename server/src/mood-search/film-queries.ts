@@ -22,7 +22,8 @@ export async function findSearchableFilms(db: Database): Promise<SearchableFilm[
     page = await queryRows<SearchableFilm>(
       db,
       `SELECT tmdb_id AS "tmdbId", title, original_title AS "originalTitle", year, overview,
-              tagline, runtime, genre_ids AS "genreIds", keywords, vote_average AS "voteAverage",
+              tagline, runtime, genre_ids AS "genreIds", keywords, directors,
+              lead_actors AS "leadActors", vote_average AS "voteAverage",
               vote_count AS "voteCount", original_language AS "originalLanguage", certification
        FROM films
        WHERE is_offerable AND tmdb_id > $1

@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import type { FilmDetails } from './types.js';
 
-export const APPENDED_RESOURCES = 'keywords,videos,release_dates';
+export const APPENDED_RESOURCES = 'keywords,credits,videos,release_dates';
 
 const THEATRICAL_RELEASE_TYPE = 3;
+const LEAD_ACTOR_COUNT = 5;
 
 const optionalTextSchema = z
   .string()
@@ -25,6 +26,11 @@ const countryReleasesSchema = z.object({
   release_dates: z.array(z.object({ certification: optionalTextSchema, type: z.int() })),
 });
 
+const creditsSchema = z.object({
+  cast: z.array(z.object({ name: z.string() })),
+  crew: z.array(z.object({ name: z.string(), job: z.string() })),
+});
+
 const movieSchema = z.object({
   id: z.int32(),
   title: z.string(),
@@ -41,6 +47,7 @@ const movieSchema = z.object({
   adult: z.boolean(),
   softcore: z.boolean().default(false),
   keywords: z.object({ keywords: z.array(z.object({ name: z.string() })) }).optional(),
+  credits: creditsSchema.default({ cast: [], crew: [] }),
   videos: z.object({ results: z.array(videoSchema) }).optional(),
   release_dates: z.object({ results: z.array(countryReleasesSchema) }).optional(),
 });
@@ -61,6 +68,7 @@ function findUsCertification(countries: z.infer<typeof countryReleasesSchema>[])
 
 export const movieResponseSchema = movieSchema.transform((movie): FilmDetails => {
   const keywords = movie.keywords?.keywords.map(keyword => keyword.name) ?? [];
+  const { cast, crew } = movie.credits;
   return {
     tmdbId: movie.id,
     title: movie.title,
@@ -73,6 +81,8 @@ export const movieResponseSchema = movieSchema.transform((movie): FilmDetails =>
     runtime: movie.runtime === 0 ? null : movie.runtime,
     genreIds: movie.genres.map(genre => genre.id),
     keywords,
+    directors: crew.filter(person => person.job === 'Director').map(person => person.name),
+    leadActors: cast.slice(0, LEAD_ACTOR_COUNT).map(person => person.name),
     voteAverage: movie.vote_average,
     voteCount: movie.vote_count,
     originalLanguage: movie.original_language,

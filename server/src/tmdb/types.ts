@@ -21,6 +21,9 @@ export interface FilmDetails {
   runtime: number | null;
   genreIds: number[];
   keywords: string[];
+  directors: string[];
+  /** In billing order. */
+  leadActors: string[];
   voteAverage: number;
   voteCount: number;
   originalLanguage: string;

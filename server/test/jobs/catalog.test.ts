@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { findFilm } from '../../src/films/queries.js';
 import { refreshCatalog } from '../../src/jobs/catalog.js';
+import { findSearchableFilms } from '../../src/mood-search/film-queries.js';
 import type { TmdbClient } from '../../src/tmdb/client.js';
 import { buildTestFilm, buildTestFilms, deleteFilmData, insertTestFilm } from '../support/films.js';
 import { setUpTestServer } from '../support/server.js';
@@ -25,6 +26,14 @@ describe('loading', () => {
 
     const { rows } = await server.pool.query('SELECT keywords, runtime, tagline FROM films');
     expect(rows).toEqual([details]);
+  });
+
+  it('stores directors and lead actors', async () => {
+    const credits = { directors: ['Nora Ephron'], leadActors: ['Tom Hanks', 'Meg Ryan'] };
+
+    await runJob(createTmdbMock([buildTestFilm(credits)]));
+
+    expect(await findSearchableFilms(server.pool)).toMatchObject([credits]);
   });
 
   it("stores a catalog with more pages than TMDB's limit", async () => {

@@ -22,6 +22,8 @@ export function buildCatalog(filmOverrides: Partial<CatalogFilm>[]): Catalog {
     runtime: 100,
     genreIds: [],
     keywords: [],
+    directors: [],
+    cast: [],
     voteAverage: 7,
     voteCount: 500,
     popularity: 1,

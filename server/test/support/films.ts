@@ -21,6 +21,8 @@ export function buildTestFilm(overrides: Partial<FilmDetails> = {}): FilmDetails
     runtime: 100,
     genreIds: [GENRE.drama],
     keywords: [],
+    directors: [],
+    leadActors: [],
     voteAverage: 7.5,
     voteCount: 1_000,
     originalLanguage: 'en',

@@ -22,6 +22,8 @@ it("maps TMDB's fields and drops those that it does not know", () => {
     runtime: 104,
     genreIds: [18],
     keywords: ['lighthouse'],
+    directors: [],
+    leadActors: [],
     voteAverage: 7.4,
     voteCount: 900,
     originalLanguage: 'fr',
@@ -29,6 +31,21 @@ it("maps TMDB's fields and drops those that it does not know", () => {
     trailerUrl: null,
     isOfferable: true,
   });
+});
+
+it('keeps only the directors of the crew', () => {
+  const crew = [
+    { name: 'Ann Writer', job: 'Screenplay' },
+    { name: 'Bo Director', job: 'Director' },
+  ];
+
+  expect(parseMovie({ credits: { cast: [], crew } }).directors).toEqual(['Bo Director']);
+});
+
+it('keeps the first five of the cast', () => {
+  const cast = ['A', 'B', 'C', 'D', 'E', 'F'].map(name => ({ name }));
+
+  expect(parseMovie({ credits: { cast, crew: [] } }).leadActors).toEqual(['A', 'B', 'C', 'D', 'E']);
 });
 
 it('reads 2000-01-01 as the year 2000 in New York', () => {

@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'lodash-es';
+import { memoize, union, uniq } from 'lodash-es';
 
 import { GENRE } from '../../tmdb/genres.js';
 import type { FilmDetails } from '../../tmdb/types.js';
@@ -58,6 +58,8 @@ export function createFilmConverter(): (film: SearchableFilm, position: number) 
       originalTitle: film.originalTitle,
       year: film.year,
       runtime: film.runtime,
+      directors: film.directors,
+      leadActors: film.leadActors,
       voteAverage: film.voteAverage,
       voteCount: film.voteCount,
       originalLanguage: film.originalLanguage,
@@ -76,6 +78,10 @@ export function createFilmConverter(): (film: SearchableFilm, position: number) 
 export function getRatingOffset({ voteAverage, voteCount }: IndexedFilm): number {
   const confidence = voteCount / (voteCount + TYPICAL_FILM.voteCount);
   return confidence * (voteAverage - TYPICAL_FILM.voteAverage);
+}
+
+export function listCredits({ directors, leadActors }: IndexedFilm): string[] {
+  return union(directors, leadActors);
 }
 
 export function listTextKeys(film: IndexedFilm): string[] {

@@ -8,6 +8,7 @@ import { getSimilarityWeight } from '../lexicon/similarity-weights.js';
 import { scoreConcept } from './concept-scores.js';
 import { addScores, getScore, type FilmScores } from './film-scores.js';
 import { createFilmConverter, type IndexedFilm, type SearchableFilm } from './indexed-film.js';
+import { buildPersonIndex, type PersonIndex } from './person-index.js';
 import { buildTextIndex, type TextIndex } from './text-index.js';
 import { createTitleIndex, type TitleIndex } from './title-index.js';
 
@@ -18,6 +19,7 @@ export interface MoodIndex {
   films: IndexedFilm[];
   textIndex: TextIndex;
   titleIndex: TitleIndex;
+  personIndex: PersonIndex;
   scoresByConcept: Map<Concept, FilmScores>;
   /** The Euclidean norm of each film's concept scores, each times its similarity weight. */
   conceptNorms: FilmScores;
@@ -38,6 +40,7 @@ export async function buildMoodIndex(searchableFilms: SearchableFilm[]): Promise
   }
 
   const textIndex = await buildTextIndex(films);
+  const personIndex = await buildPersonIndex(films, textIndex);
   const scoresByConcept = new Map<Concept, FilmScores>();
   const squareSums = new Float32Array(films.length);
   for (const concept of CONCEPTS) {
@@ -50,7 +53,8 @@ export async function buildMoodIndex(searchableFilms: SearchableFilm[]): Promise
     );
     await yieldToEventLoop();
   }
-  return { films, textIndex, titleIndex, scoresByConcept, conceptNorms: squareSums.map(Math.sqrt) };
+  const conceptNorms = squareSums.map(Math.sqrt);
+  return { films, textIndex, titleIndex, personIndex, scoresByConcept, conceptNorms };
 }
 
 export function getConceptScores(index: MoodIndex, concept: Concept): FilmScores {

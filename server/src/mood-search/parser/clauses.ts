@@ -40,7 +40,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\bwith (?=(his|her|their)\b)/g, 'and '],
 ];
 
-interface QueryPhrase {
+export interface QueryPhrase {
   key: string;
   isNegated: boolean;
   /** As in "darker", "more romantic" and, negated, "less violent". */

@@ -1,9 +1,10 @@
 import type { IndexedFilm } from '../indexing/indexed-film.js';
-import type { TitleIndex } from '../indexing/title-index.js';
+import type { MoodIndex } from '../indexing/mood-index.js';
+import { findPersonName } from '../indexing/person-index.js';
 import { getNamedConcepts } from '../lexicon/lookup.js';
 import { splitList } from '../text/split-list.js';
 import { isStopWord } from '../text/stop-words.js';
-import { CLAUSE_SEPARATOR, getPhraseKey } from '../text/words.js';
+import { CLAUSE_SEPARATOR, getPhraseKey, splitWords } from '../text/words.js';
 
 const TITLE_INTRODUCTIONS = splitList`similar to, vein of, style of, spirit of, lines of,
   reminds me of, reminiscent of, loved, liked, enjoyed, watched, fan of, fans of, a la, vibe as,
@@ -34,7 +35,7 @@ const MAX_REFERENCE_FILM_COUNT = 4;
 /** What must follow a title that nothing announced. */
 const UNANNOUNCED_TITLE_END_PATTERN = /^(, )?($|(but|meets|with|without|vibes?|style)\b)/;
 
-/** An unannounced or descriptive title must be this well known: many moods are obscure titles. */
+/** An unannounced or ambiguous title must be this well known: many moods are obscure titles. */
 const AMBIGUOUS_TITLE_MIN_VOTE_COUNT = 2000;
 
 interface TitleMatch {
@@ -50,9 +51,14 @@ function isDescription(text: string): boolean {
   );
 }
 
-function isMeantAsTitle(text: string, film: IndexedFilm, isAnnounced: boolean): boolean {
+/** "Like Hitchcock" means the director, although a film has that title. */
+function isAmbiguousTitle(title: string, { personIndex }: MoodIndex): boolean {
+  return isDescription(title) || findPersonName(personIndex, splitWords(title)) !== undefined;
+}
+
+function isMeantAsTitle(film: IndexedFilm, isAnnounced: boolean, isAmbiguous: boolean): boolean {
   const isWellKnown = film.voteCount >= AMBIGUOUS_TITLE_MIN_VOTE_COUNT;
-  return isAnnounced ? isWellKnown || !isDescription(text) : isWellKnown && !isDescription(text);
+  return isAnnounced ? isWellKnown || !isAmbiguous : isWellKnown && !isAmbiguous;
 }
 
 function canTitleFollow(text: string, foundTitleCount: number): boolean {
@@ -72,13 +78,14 @@ function findTitle(
   words: string[],
   startIndex: number,
   isAnnounced: boolean,
-  titleIndex: TitleIndex,
+  moodIndex: MoodIndex,
 ): TitleMatch | undefined {
   const endPattern = isAnnounced ? TITLE_END_PATTERN : UNANNOUNCED_TITLE_END_PATTERN;
   for (let endIndex = words.length; endIndex > startIndex; endIndex--) {
     const title = words.slice(startIndex, endIndex).join(' ');
-    const film = endPattern.test(words.slice(endIndex).join(' ')) && titleIndex.findFilm(title);
-    if (film && isMeantAsTitle(title, film, isAnnounced)) {
+    const film =
+      endPattern.test(words.slice(endIndex).join(' ')) && moodIndex.titleIndex.findFilm(title);
+    if (film && isMeantAsTitle(film, isAnnounced, isAmbiguousTitle(title, moodIndex))) {
       return { film, endIndex };
     }
   }
@@ -88,7 +95,7 @@ function findTitle(
 /** Removes the titles from normalized `text`: "like amelie but darker", "alien meets jaws". */
 export function extractReferenceFilms(
   text: string,
-  titleIndex: TitleIndex,
+  moodIndex: MoodIndex,
 ): { referenceFilms: IndexedFilm[]; remainingText: string } {
   const words = text.split(' ');
   const referenceFilms: IndexedFilm[] = [];
@@ -98,7 +105,7 @@ export function extractReferenceFilms(
     const isAnnounced = TITLE_INTRODUCTION_PATTERN.test(remainingText);
     const match =
       canTitleFollow(remainingText, referenceFilms.length) &&
-      findTitle(words, index, isAnnounced, titleIndex);
+      findTitle(words, index, isAnnounced, moodIndex);
     if (match) {
       referenceFilms.push(match.film);
       const precedingText = remainingText

@@ -1,6 +1,13 @@
-import { compact } from 'lodash-es';
+import { compact, intersection } from 'lodash-es';
 
-import { addScore, addScores, saturateEvidence, type FilmScores } from '../indexing/film-scores.js';
+import {
+  addScore,
+  addScores,
+  createFilmScores,
+  saturateEvidence,
+  type FilmScores,
+} from '../indexing/film-scores.js';
+import { listCredits, type IndexedFilm } from '../indexing/indexed-film.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
 import { getAssociations, type Association } from '../lexicon/lookup.js';
 import type { ParsedQuery } from '../parser/parse-query.js';
@@ -54,6 +61,13 @@ function createTermFacet(term: string, index: MoodIndex): Facet | undefined {
   };
 }
 
+/** Scores a film by the share of `personNames` in its credits. */
+function createPersonFacet(personNames: string[], index: MoodIndex): Facet {
+  const getShare = (film: IndexedFilm) =>
+    intersection(listCredits(film), personNames).length / personNames.length;
+  return { scores: createFilmScores(index.films, getShare), weight: 1 };
+}
+
 export function createTopicFacets({ associations, terms }: Topics, index: MoodIndex): Facet[] {
   return [
     ...associations.map(association => createConceptFacet(association, index)),
@@ -65,6 +79,7 @@ export function createTopicFacets({ associations, terms }: Topics, index: MoodIn
 export function createIncludedFacets(query: ParsedQuery, index: MoodIndex): Facet[] {
   return [
     ...createTopicFacets(query.included, index),
+    ...(query.personNames.length > 0 ? [createPersonFacet(query.personNames, index)] : []),
     ...query.referenceFilms.map(film => ({
       scores: scoreSimilarity(film, index),
       weight: REFERENCE_FILM_WEIGHT,

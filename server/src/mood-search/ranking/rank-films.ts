@@ -3,7 +3,7 @@ import { sumBy } from 'lodash-es';
 import { MIN_FEATURE_RUNTIME_MINUTES } from '../../films/constants.js';
 import { matchesFilter } from '../film-filter.js';
 import { getScore } from '../indexing/film-scores.js';
-import { getRatingOffset, type IndexedFilm } from '../indexing/indexed-film.js';
+import { getRatingOffset, listCredits, type IndexedFilm } from '../indexing/indexed-film.js';
 import { getConceptScores, type MoodIndex } from '../indexing/mood-index.js';
 import type { Concept } from '../lexicon/concept.js';
 import { getDefiningGenres } from '../lexicon/lookup.js';
@@ -82,11 +82,22 @@ function hasConcept(film: IndexedFilm, concept: Concept, index: MoodIndex): bool
   return getScore(getConceptScores(index, concept), film) >= minScore;
 }
 
-/** In "like Jaws but in space", resemblance alone is not enough. */
+function matchesCredits(
+  film: IndexedFilm,
+  { personNames, negatedPersonNames }: ParsedQuery,
+): boolean {
+  const isCredited = (name: string) => listCredits(film).includes(name);
+  return (
+    (personNames.length === 0 || personNames.some(isCredited)) &&
+    !negatedPersonNames.some(isCredited)
+  );
+}
+
+/** In "like Jaws but in space" or "a Tom Hanks western", the film or the name is not enough. */
 function matchesModifier(film: IndexedFilm, query: ParsedQuery, index: MoodIndex): boolean {
   const { concepts } = query.included;
   return (
-    query.referenceFilms.length === 0 ||
+    (query.referenceFilms.length === 0 && query.personNames.length === 0) ||
     concepts.length === 0 ||
     concepts.some(concept => hasConcept(film, concept, index))
   );
@@ -113,6 +124,7 @@ export function rankFilms(query: ParsedQuery, index: MoodIndex, maxCount: number
         isGoodMatch(film, mainFacets) &&
         !isUnrequestedShortFilm(film, query) &&
         query.limits.every(limit => matchesFilter(film, limit)) &&
+        matchesCredits(film, query) &&
         matchesModifier(film, query, index) &&
         matchesComparisons(film, query, index) &&
         !query.referenceFilms.includes(film),

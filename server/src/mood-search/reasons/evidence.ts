@@ -1,6 +1,6 @@
 import { compact, intersection, union } from 'lodash-es';
 
-import { containsPhrase, type IndexedFilm } from '../indexing/indexed-film.js';
+import { containsPhrase, listCredits, type IndexedFilm } from '../indexing/indexed-film.js';
 import { getMainConcepts, type MoodIndex } from '../indexing/mood-index.js';
 import { isToneTag } from '../indexing/tone-tags.js';
 import type { Concept } from '../lexicon/concept.js';
@@ -89,4 +89,13 @@ export function findFacetDetails(
 /** Returns what the film is mostly about, whatever the query. */
 export function findCentralDetails(film: IndexedFilm, index: MoodIndex): Detail[] {
   return compact(getCentralKeys(film, index).map(findDetail));
+}
+
+/** Names the first of `personNames` who has a credit in `film`, if there is one. */
+export function findCreditDetails(film: IndexedFilm, personNames: string[]): Detail[] {
+  const [name] = intersection(personNames, listCredits(film));
+  if (name === undefined) {
+    return [];
+  }
+  return [{ role: 'trait', text: `${film.directors.includes(name) ? 'by' : 'with'} ${name}` }];
 }

@@ -3,7 +3,12 @@ import { sortBy } from 'lodash-es';
 import type { IndexedFilm } from '../indexing/indexed-film.js';
 import type { MoodIndex } from '../indexing/mood-index.js';
 import { contradictsGenres, isRepetition, type Detail, type DetailRole } from './details.js';
-import { findCentralDetails, findFacetDetails, type FacetEvidence } from './evidence.js';
+import {
+  findCentralDetails,
+  findCreditDetails,
+  findFacetDetails,
+  type FacetEvidence,
+} from './evidence.js';
 
 /** Apart from a subject, details beyond one per facet are added only up to this count. */
 const PREFERRED_DETAIL_COUNT = 3;
@@ -24,17 +29,17 @@ function canCombineDetails(first: Detail, second: Detail): boolean {
 }
 
 /**
- * Returns what to say about `film`, most important first: its best evidence for each facet, what
- * it is about, and then details for the unused roles. Among equally good evidence it prefers an
- * unused role, and then what the reasons before it (`usedDetails`) have said least.
+ * Returns what to say about `film`, most important first: the requested person, its best evidence
+ * for each facet, what it is about, and then details for the unused roles. Among equally good
+ * evidence it prefers an unused role, and then what earlier reasons (`usedDetails`) said least.
  */
 export function selectDetails(
   film: IndexedFilm,
-  facets: FacetEvidence[],
+  { facets, personNames }: { facets: FacetEvidence[]; personNames: string[] },
   usedDetails: Detail[],
   index: MoodIndex,
 ): Detail[] {
-  const details: Detail[] = [];
+  const details = findCreditDetails(film, personNames);
   const countRole = (role: DetailRole) => details.filter(detail => detail.role === role).length;
   const countUses = (detail: Detail) =>
     usedDetails.filter(({ text }) => text === detail.text).length;

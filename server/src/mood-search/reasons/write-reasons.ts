@@ -45,7 +45,7 @@ export function writeReasons(films: IndexedFilm[], query: ParsedQuery, index: Mo
     const usedDetails = reasons.flatMap(reason => reason.details);
     const candidates = listCandidates(
       film,
-      selectDetails(film, facets, usedDetails, index),
+      selectDetails(film, { facets, personNames: query.personNames }, usedDetails, index),
       query,
       rank,
     );

@@ -41,6 +41,8 @@ export function normalizeText(text: string): string {
     .replace(/'d\b/g, ' would')
     .replace(/'(ll|re|ve)\b|'/g, '')
     .replaceAll('&', ' and ')
+    // The period of an initial ends no clause: "Samuel L. Jackson".
+    .replace(/\b([a-z])\./g, '$1 ')
     .replace(/(?<!\d)\.|\.(?!\d)|[;:!?()—]| [-–] /g, CLAUSE_SEPARATOR);
   return (plainText.match(/[\p{L}\p{N}.]+|,/gu) ?? []).join(' ');
 }
