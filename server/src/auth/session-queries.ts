@@ -1,6 +1,12 @@
+import { createBatchedQuery } from '../db/batched-query.js';
 import { executeStatement, queryOptionalRow, type Database } from '../db/query.js';
 import { USER_COLUMNS } from '../users/queries.js';
 import type { User } from '../users/schemas.js';
+
+interface ActiveSession {
+  user: User;
+  expiresAt: string;
+}
 
 export async function insertSession(
   db: Database,
@@ -13,23 +19,22 @@ export async function insertSession(
   );
 }
 
+const querySession = createBatchedQuery<ActiveSession>(`
+  SELECT ordinality, json_build_object(
+    'user', (SELECT to_json(owner) FROM (SELECT ${USER_COLUMNS}) AS owner),
+    'expiresAt', format_timestamp(expires_at)
+  ) AS result
+  FROM unnest($1::bytea[]) WITH ORDINALITY AS batch (token_hash)
+  JOIN sessions USING (token_hash)
+  JOIN users ON users.id = sessions.user_id`);
+
 export async function findActiveSession(
   db: Database,
   tokenHash: Buffer,
   now: Date,
-): Promise<{ user: User; expiresAt: string } | undefined> {
-  const row = await queryOptionalRow<User & { expiresAt: string }>(
-    db,
-    `SELECT sessions.expires_at AS "expiresAt", ${USER_COLUMNS}
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-    [tokenHash, now],
-  );
-  if (!row) {
-    return undefined;
-  }
-  const { expiresAt, ...user } = row;
-  return { user, expiresAt };
+): Promise<ActiveSession | undefined> {
+  const session = await querySession(db, [tokenHash]);
+  return session && new Date(session.expiresAt) > now ? session : undefined;
 }
 
 export async function isSessionOfDeletedUser(db: Database, tokenHash: Buffer): Promise<boolean> {

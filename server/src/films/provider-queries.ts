@@ -1,4 +1,5 @@
-import { executeStatement, queryOptionalRow, queryRows, type Database } from '../db/query.js';
+import { createBatchedQuery } from '../db/batched-query.js';
+import { executeStatement, queryRows, type Database } from '../db/query.js';
 import type { CountryOffers, CountryProvider } from '../tmdb/types.js';
 import type { Provider } from './schemas.js';
 
@@ -9,23 +10,24 @@ interface StoredOffers {
   offers: CountryOffers | null;
 }
 
+const queryOffers = createBatchedQuery<StoredOffers>(`
+  SELECT ordinality, json_build_object(
+    'fetchedAt', format_timestamp(providers_fetched_at), 'offers', offers
+  ) AS result
+  FROM unnest($1::integer[], $2::text[]) WITH ORDINALITY AS batch (tmdb_id, country)
+  JOIN films USING (tmdb_id)
+  LEFT JOIN LATERAL (
+    SELECT country, stream, stream_provider_ids AS "streamProviderIds", rent, buy, link
+    FROM provider_lists WHERE film_id = batch.tmdb_id AND country = batch.country
+  ) AS offers ON true`);
+
 /** Resolves to undefined if the film is unknown. */
 export function findOffers(
   db: Database,
   filmId: number,
   country: string,
 ): Promise<StoredOffers | undefined> {
-  return queryOptionalRow<StoredOffers>(
-    db,
-    `SELECT films.providers_fetched_at AS "fetchedAt", to_json(offers) AS offers
-     FROM films
-     LEFT JOIN (
-       SELECT country, stream, stream_provider_ids AS "streamProviderIds", rent, buy, link
-       FROM provider_lists WHERE film_id = $1 AND country = $2
-     ) AS offers ON true
-     WHERE films.tmdb_id = $1`,
-    [filmId, country],
-  );
+  return queryOffers(db, [filmId, country]);
 }
 
 /** Replaces the film's lists for all countries atomically, writing only the rows that differ. */

@@ -1,4 +1,7 @@
-import { queryRow, queryRows, type Database } from '../db/query.js';
+import assert from 'node:assert';
+
+import { createBatchedQuery } from '../db/batched-query.js';
+import { queryRows, type Database } from '../db/query.js';
 import { FILM_SUMMARY_JSON } from '../films/queries.js';
 import { BRACKET_ROUND_COUNT, REPEAT_WINDOW_DAYS } from './constants.js';
 import type { HistoryEntry } from './schemas.js';
@@ -18,36 +21,41 @@ const WINNER_FILM_ID = `(
   WHERE set_id = nightly_sets.id AND round = ${BRACKET_ROUND_COUNT}
 )`;
 
-export function findSelectionHistory(
+const querySelectionHistory = createBatchedQuery<SelectionHistory>(`
+  SELECT ordinality, (
+    WITH other_sets AS (
+      SELECT date_key, theme_id, film_ids, winner_genre_ids
+      FROM nightly_sets WHERE user_id = batch.user_id AND date_key <> batch.date_key
+    )
+    SELECT json_build_object(
+      'excludedFilmIds', ARRAY(
+        -- A watched film counts as seen, also after it is deleted from the saved list.
+        SELECT film_id FROM saved_films
+        WHERE user_id = batch.user_id AND (deleted_at IS NULL OR watched)
+        UNION ALL
+        SELECT film_id FROM seen_films WHERE user_id = batch.user_id AND deleted_at IS NULL
+      ),
+      'recentFilmIds', ARRAY(
+        SELECT unnest(film_ids) FROM other_sets
+        WHERE date_key >= batch.date_key - ${REPEAT_WINDOW_DAYS}
+        ORDER BY date_key
+      ),
+      'winnerGenreIds', ARRAY(SELECT DISTINCT unnest(winner_genre_ids) FROM other_sets),
+      'adjacentThemeIds', ARRAY(
+        SELECT theme_id FROM other_sets WHERE abs(date_key - batch.date_key) = 1
+      )
+    )
+  ) AS result
+  FROM unnest($1::uuid[], $2::date[]) WITH ORDINALITY AS batch (user_id, date_key)`);
+
+export async function findSelectionHistory(
   db: Database,
   userId: string,
   dateKey: string,
 ): Promise<SelectionHistory> {
-  return queryRow<SelectionHistory>(
-    db,
-    `WITH other_sets AS (
-       SELECT date_key, theme_id, film_ids, winner_genre_ids
-       FROM nightly_sets WHERE user_id = $1 AND date_key <> $2
-     )
-     SELECT
-       to_json(ARRAY(
-         -- A watched film counts as seen, also after it is deleted from the saved list.
-         SELECT film_id FROM saved_films WHERE user_id = $1 AND (deleted_at IS NULL OR watched)
-         UNION ALL
-         SELECT film_id FROM seen_films WHERE user_id = $1 AND deleted_at IS NULL
-       )) AS "excludedFilmIds",
-       to_json(ARRAY(
-         SELECT unnest(film_ids) FROM other_sets
-         WHERE date_key >= $2 - ${REPEAT_WINDOW_DAYS} ORDER BY date_key
-       )) AS "recentFilmIds",
-       to_json(ARRAY(
-         SELECT DISTINCT unnest(winner_genre_ids) FROM other_sets
-       )) AS "winnerGenreIds",
-       to_json(ARRAY(
-         SELECT theme_id FROM other_sets WHERE date_key IN ($2 - 1, $2 + 1)
-       )) AS "adjacentThemeIds"`,
-    [userId, dateKey],
-  );
+  const history = await querySelectionHistory(db, [userId, dateKey]);
+  assert(history, `expected a selection history row for user ${userId}`);
+  return history;
 }
 
 /** Returns the user's sets before the dateKey `cursor`, newest first. */

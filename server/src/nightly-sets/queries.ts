@@ -1,3 +1,4 @@
+import { createBatchedQuery } from '../db/batched-query.js';
 import { queryOptionalRow, queryRows, type Database } from '../db/query.js';
 import { buildMatchups, getSetState } from './bracket.js';
 import { BRACKET_ROUND_COUNT } from './constants.js';
@@ -26,7 +27,8 @@ export interface StoredSet extends SetRow {
 }
 
 const SET_COLUMNS = `
-  id, user_id AS "userId", date_key AS "dateKey", version, created_at AS "createdAt"`;
+  id, user_id AS "userId", date_key AS "dateKey", version,
+  format_timestamp(created_at) AS "createdAt"`;
 
 const SELECT_STORED_SETS = `
   SELECT ${SET_COLUMNS}, json_build_object(
@@ -51,7 +53,10 @@ const SELECT_STORED_SETS = `
   ) AS content
   FROM nightly_sets`;
 
-const SELECT_SET = `${SELECT_STORED_SETS} WHERE user_id = $1 AND date_key = $2`;
+const querySet = createBatchedQuery<StoredSet>(`
+  SELECT ordinality, to_json(stored_sets) AS result
+  FROM unnest($1::uuid[], $2::date[]) WITH ORDINALITY AS batch ("userId", "dateKey")
+  JOIN (${SELECT_STORED_SETS}) AS stored_sets USING ("userId", "dateKey")`);
 
 // One statement, so the set and its rounds change atomically in one round trip. If the version
 // check fails, `written` is empty and the other CTEs do nothing.
@@ -96,7 +101,7 @@ const WRITE_SET = `
   SELECT ${SET_COLUMNS} FROM written`;
 
 export function findSet(db: Database, { userId, dateKey }: SetKey): Promise<StoredSet | undefined> {
-  return queryOptionalRow<StoredSet>(db, SELECT_SET, [userId, dateKey]);
+  return querySet(db, [userId, dateKey]);
 }
 
 export function findUserSets(db: Database, userId: string): Promise<StoredSet[]> {

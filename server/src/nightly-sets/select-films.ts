@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'lodash-es';
+import { difference, intersection, partition, sortBy } from 'lodash-es';
 import seedrandom from 'seedrandom';
 
 import { MAX_ALTERNATE_COUNT, SET_FILM_COUNT } from './constants.js';
@@ -32,8 +32,7 @@ export interface FilmSelection {
 
 /** Whether exclusions leave too few of a theme's `candidates` for a set without repeats. */
 export function needsFallbackFilms(candidates: Candidate[], options: SelectionOptions): boolean {
-  const unavailableIds = new Set([...options.excludedFilmIds, ...options.recentFilmIds]);
-  return candidates.filter(({ filmId }) => !unavailableIds.has(filmId)).length < SET_FILM_COUNT;
+  return listFreshIds(candidates, options).length < SET_FILM_COUNT;
 }
 
 /**
@@ -46,21 +45,35 @@ export function selectNightlyFilms(
   fallbackFilms: Candidate[],
   options: SelectionOptions,
 ): FilmSelection {
-  const excludedIds = new Set(options.excludedFilmIds);
-  const lastShownIndexes = new Map(options.recentFilmIds.map((filmId, index) => [filmId, index]));
-
   const rankedFilms = [
     ...prioritizeUserServices(shuffleByWeight(candidates, options), options),
     ...prioritizeUserServices(fallbackFilms, options),
   ];
-  const rankedIds = rankedFilms.map(film => film.filmId).filter(filmId => !excludedIds.has(filmId));
-  const [recentIds, freshIds] = partition(rankedIds, filmId => lastShownIndexes.has(filmId));
-  const repeatIds = sortBy(recentIds, filmId => lastShownIndexes.get(filmId));
-
+  const freshIds = listFreshIds(rankedFilms, options);
+  const repeatIds = freshIds.length < SET_FILM_COUNT ? listRepeatIds(rankedFilms, options) : [];
   return {
     filmIds: [...freshIds, ...repeatIds].slice(0, SET_FILM_COUNT),
     alternateFilmIds: freshIds.slice(SET_FILM_COUNT, SET_FILM_COUNT + MAX_ALTERNATE_COUNT),
   };
+}
+
+function listFreshIds(films: Candidate[], options: SelectionOptions): number[] {
+  const unavailableIds = new Set([...options.excludedFilmIds, ...options.recentFilmIds]);
+  return films.map(film => film.filmId).filter(filmId => !unavailableIds.has(filmId));
+}
+
+/** Returns the recently shown films that are not excluded, least recently shown first. */
+function listRepeatIds(
+  films: Candidate[],
+  { recentFilmIds, excludedFilmIds }: SelectionOptions,
+): number[] {
+  const recentIds = intersection(
+    films.map(film => film.filmId),
+    recentFilmIds,
+  );
+  return sortBy(difference(recentIds, excludedFilmIds), filmId =>
+    recentFilmIds.lastIndexOf(filmId),
+  );
 }
 
 function prioritizeUserServices(
@@ -84,7 +97,7 @@ function shuffleByWeight(
     .map(candidate => {
       const hasWinnerGenre = candidate.genreIds.some(genreId => winnerGenreIds.includes(genreId));
       const weight = hasWinnerGenre ? WINNER_GENRE_WEIGHT : 1;
-      return { candidate, sortKey: getRandomNumber() ** (1 / weight) };
+      return { candidate, sortKey: Math.log(getRandomNumber()) / weight };
     })
     .sort((left, right) => right.sortKey - left.sortKey)
     .map(({ candidate }) => candidate);

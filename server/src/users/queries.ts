@@ -6,7 +6,7 @@ export const USER_COLUMNS = `
   users.id,
   users.email,
   users.country,
-  users.created_at AS "createdAt",
+  format_timestamp(users.created_at) AS "createdAt",
   users.reminder_on AS "reminderOn",
   users.reminder_time AS "reminderTime",
   users.push_token AS "pushToken",

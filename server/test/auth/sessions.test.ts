@@ -1,3 +1,4 @@
+import { times } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 
 import { routes } from '../../src/route-table.js';
@@ -117,4 +118,12 @@ describe('signing out', () => {
     const response = await otherDevice.api.get('/v1/me');
     expect(response.status).toBe(200);
   });
+});
+
+it('answers each of several concurrent requests with its own user', async () => {
+  const guests = await Promise.all(times(10, () => createTestGuest(server)));
+
+  const responses = await Promise.all(guests.map(guest => guest.api.get('/v1/me')));
+
+  expect(responses).toMatchObject(guests.map(({ id }) => ({ body: { id } })));
 });
