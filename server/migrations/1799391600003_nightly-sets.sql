@@ -18,7 +18,8 @@ CREATE TABLE nightly_sets (
   created_at timestamptz NOT NULL,
   -- The user's last change; NULL on a set that the server created or rebuilt.
   updated_at timestamptz,
-  UNIQUE (user_id, date_key)
+  -- A user's nights are spread over the table, so selection reads them from this index alone.
+  UNIQUE (user_id, date_key) INCLUDE (theme_id, film_ids, winner_genre_ids)
 );
 
 -- Only played rounds have a row. Open rounds follow from film_ids and the earlier picks.

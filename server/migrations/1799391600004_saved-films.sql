@@ -2,6 +2,7 @@
 
 -- In both tables a deletion is a tombstone (deleted_at), so that other devices learn of it.
 -- revision increases with each of the user's changes and is the sync cursor.
+-- The primary keys include what the nightly selection reads, for an index-only scan.
 
 CREATE TABLE saved_films (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -13,7 +14,7 @@ CREATE TABLE saved_films (
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
   revision bigint NOT NULL,
-  PRIMARY KEY (user_id, film_id),
+  PRIMARY KEY (user_id, film_id) INCLUDE (deleted_at, watched),
   UNIQUE (user_id, revision)
 );
 
@@ -23,7 +24,7 @@ CREATE TABLE seen_films (
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz,
   revision bigint NOT NULL,
-  PRIMARY KEY (user_id, film_id),
+  PRIMARY KEY (user_id, film_id) INCLUDE (deleted_at),
   UNIQUE (user_id, revision)
 );
 
