@@ -9,6 +9,7 @@ const EXAMPLES: { icon: IconName; query: string }[] = [
   { icon: 'heart-outline', query: 'rough day, I need a hug' },
   { icon: 'head-question-outline', query: 'mind-bending but not scary' },
   { icon: 'weather-night', query: 'like Amélie but darker' },
+  { icon: 'account-star-outline', query: 'feel-good with Tom Hanks' },
 ];
 
 /** Choosing an example only fills the field, so that a stray tap cannot use the free search. */
